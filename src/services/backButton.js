@@ -1,0 +1,8 @@
+import { BackHandler } from "react-native";
+
+export const backButton = {
+  subscribe(onPress) {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", onPress);
+    return () => subscription.remove();
+  },
+};

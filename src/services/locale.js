@@ -1,0 +1,8 @@
+import { getLocales } from "expo-localization";
+
+export const locale = {
+  getLanguageCodes: () =>
+    getLocales()
+      .map(({ languageCode }) => languageCode)
+      .filter((languageCode) => languageCode !== null),
+};
