@@ -1,0 +1,92 @@
+// Finds the coordinate columns of a table from its values.
+import { identifyPosition } from "../../parseCoordinates";
+import { parseDecimal } from "../../parseNumbers";
+
+// The weight of two adjacent cells says how likely they are to be a position.
+const OTHER_GRID_WEIGHT = 0.25;
+const COARSE_DEGREE_WEIGHT = 1;
+/** Degrees with at least this many decimals weigh their number of decimals. */
+const MIN_PRECISE_DECIMALS = 2;
+const MAX_DEGREE_WEIGHT = 4;
+const EGSA87_WEIGHT = 5;
+/** Breaks a tie in favour of the standard layout, title first. */
+const STANDARD_LAYOUT_FACTOR = 1.1;
+const MAX_COLUMN_INDEX = 12;
+
+const DIGIT_PATTERN = /\d/;
+const ANGLE_NOTATION_PATTERN = /[°º˚]|\d *[NSEW] *$|^ *[NSEW] *\d+[.,]/;
+
+function countDecimals(cell) {
+  if (ANGLE_NOTATION_PATTERN.test(cell)) return MAX_DEGREE_WEIGHT;
+  return /[.,](\d+)/.exec(cell)?.[1].length ?? 0;
+}
+
+/** Returns `{ crs, isXFirst, weight, isPrecise }` when two cells can be a position, or null. */
+export function weighCells(firstCell = "", secondCell = "") {
+  if (!DIGIT_PATTERN.test(firstCell) || !DIGIT_PATTERN.test(secondCell)) return null;
+  const match = identifyPosition(firstCell, secondCell);
+  if (!match) {
+    // Metres of another grid: reading them as EGSA87 lets the reasons name the range.
+    const isOtherGrid = [firstCell, secondCell].every((cell) => Math.abs(parseDecimal(cell)) > 360);
+    if (!isOtherGrid) return null;
+    return { crs: "EGSA87", isXFirst: true, weight: OTHER_GRID_WEIGHT, isPrecise: false };
+  }
+  const { isXFirst, position } = match;
+  if (position.crs === "EGSA87") {
+    return { crs: "EGSA87", isXFirst, weight: EGSA87_WEIGHT, isPrecise: true };
+  }
+  const decimalCount = Math.min(countDecimals(firstCell), countDecimals(secondCell));
+  const isPrecise = decimalCount >= MIN_PRECISE_DECIMALS;
+  const weight = isPrecise ? Math.min(decimalCount, MAX_DEGREE_WEIGHT) : COARSE_DEGREE_WEIGHT;
+  return { crs: "WGS84", isXFirst, weight, isPrecise };
+}
+
+/**
+ * Weighs the cells at `index` and `index + 1` of a row without a header. Almost any two small
+ * numbers are valid degrees, so degrees count only after at most one number, and coarse degrees
+ * only after at most a title.
+ */
+function weighCandidate(cells, index) {
+  const match = weighCells(cells[index], cells[index + 1]);
+  if (!match) return null;
+  if (match.crs === "WGS84" && index > 1) {
+    const numberCount = cells.slice(0, index).filter((cell) => parseDecimal(cell) !== null).length;
+    if (!match.isPrecise || numberCount > 1) return null;
+  }
+  const factor = index === 1 && !match.isPrecise ? STANDARD_LAYOUT_FACTOR : 1;
+  return { ...match, weight: match.weight * factor };
+}
+
+/** Returns `{ index, score, matches }` of the likeliest adjacent coordinate columns, or null. */
+export function findCoordinateColumns(cellRows) {
+  const cellCount = Math.max(0, ...cellRows.map((cells) => cells.length));
+  let best = null;
+  for (let index = 0; index <= Math.min(cellCount - 2, MAX_COLUMN_INDEX); index += 1) {
+    const matches = cellRows.map((cells) => weighCandidate(cells, index)).filter(Boolean);
+    const score = matches.reduce((sum, match) => sum + match.weight, 0);
+    if (score > (best?.score ?? 0)) best = { index, score, matches };
+  }
+  return best;
+}
+
+/** Returns the index of the first coordinate in `cells` when they clearly hold a position, or -1. */
+export function findPrecisePosition(cells) {
+  const columns = findCoordinateColumns([cells]);
+  return columns?.matches[0].isPrecise ? columns.index : -1;
+}
+
+/**
+ * In a space-separated row the title can be several words, or none. Returns `cells` with the
+ * first coordinate at `coordinateIndex`.
+ */
+export function alignWords(cells, coordinateIndex) {
+  const expectedMatch = weighCells(cells[coordinateIndex], cells[coordinateIndex + 1]);
+  if (coordinateIndex === 0 || expectedMatch?.weight >= MAX_DEGREE_WEIGHT) return cells;
+  const index = findPrecisePosition(cells);
+  if (index === -1) return cells;
+  const leadingCells = Array.from({ length: coordinateIndex }, (_, cellIndex) => {
+    const endIndex = cellIndex === coordinateIndex - 1 ? index : Math.min(cellIndex + 1, index);
+    return cells.slice(cellIndex, endIndex).join(" ");
+  });
+  return [...leadingCells, ...cells.slice(index)];
+}

@@ -1,0 +1,120 @@
+// Three ways to find the coordinates in sample rows. Each returns null, or
+// `{ header, coordinateRoles, score, isNamed?, alignmentIndex? }`, where `header` is a row or null
+// and `coordinateRoles` maps column indexes to "x", "y" or "position".
+import { parseDecimal } from "../../parseNumbers";
+import { findCoordinateFields, identifyCoordinateField } from "../fieldNames";
+import {
+  alignWords,
+  findCoordinateColumns,
+  findPrecisePosition,
+  weighCells,
+} from "./coordinateColumns";
+import { isWktCell, parsePositionCell } from "./positionCell";
+
+/** A fraction or a long integer. A header may hold a short integer, such as a year. */
+const MEASUREMENT_PATTERN = /^\s*[-+−]?\d+(?:[.,°]\s?\d|\d{4})/;
+const MAX_POSITION_COLUMN_COUNT = 30;
+const POSITION_SAMPLE_ROW_COUNT = 10;
+const POSITION_CELL_WEIGHT = 3;
+
+function selectBest(candidates) {
+  return candidates.reduce((best, next) => (next.score > (best?.score ?? -1) ? next : best), null);
+}
+
+function isMajority(items, predicate) {
+  return items.filter(predicate).length > items.length / 2;
+}
+
+function scoreNamedPair({ xIndex, yIndex }, header, rows, separator) {
+  const isAligned = separator === " " && Math.abs(xIndex - yIndex) === 1;
+  const alignmentIndex = isAligned ? Math.min(xIndex, yIndex) : undefined;
+  const matches = rows
+    .filter((row) => row.line > header.line)
+    .map(({ cells }) => (isAligned ? alignWords(cells, alignmentIndex) : cells))
+    .map((cells) => weighCells(cells[yIndex], cells[xIndex]))
+    .filter(Boolean);
+  // Some lists call the northing X. The ranges do not overlap, so the values decide.
+  const isSwapped = isMajority(
+    matches,
+    ({ crs, isPrecise, isXFirst }) => crs === "EGSA87" && isPrecise && isXFirst,
+  );
+  return {
+    header,
+    coordinateRoles: { [xIndex]: isSwapped ? "y" : "x", [yIndex]: isSwapped ? "x" : "y" },
+    score: matches.reduce((sum, match) => sum + Math.min(match.weight, 1), 0),
+    isNamed: true,
+    alignmentIndex,
+  };
+}
+
+/** Returns the coordinate pairs that `cells` name when they can be a header. */
+export function findHeaderPairs(cells) {
+  const isHeader = cells.length > 1 && !cells.some((cell) => MEASUREMENT_PATTERN.test(cell));
+  return isHeader ? findCoordinateFields(cells) : [];
+}
+
+/** Finds a header that names the coordinates. Of two above the same rows, the lower one wins. */
+export function findNamedLayout(rows, separator) {
+  const candidatesByRow = rows.map((header) =>
+    findHeaderPairs(header.cells).map((pair) => scoreNamedPair(pair, header, rows, separator)),
+  );
+  return selectBest(candidatesByRow.reverse().flat());
+}
+
+/** Returns the row above `firstDataRow` if it has no number and fills the columns at `indexes`. */
+export function findUnnamedHeader(rows, firstDataRow, indexes) {
+  const row = rows[rows.indexOf(firstDataRow) - 1];
+  const isHeader =
+    row?.cells.every((cell) => parseDecimal(cell) === null && !MEASUREMENT_PATTERN.test(cell)) &&
+    indexes.every((index) => /^\s*[^\s\d-]/.test(row.cells[index] ?? ""));
+  return isHeader ? row : null;
+}
+
+/** Finds two adjacent columns whose values are positions. */
+export function findAdjacentLayout(rows, separator) {
+  const isAligned = separator === " " && rows.some(({ cells }) => findPrecisePosition(cells) > 0);
+  const cellRows = rows.map(({ cells }) => (isAligned ? alignWords(cells, 1) : cells));
+  const columns = findCoordinateColumns(cellRows);
+  if (!columns) return null;
+
+  const { index, score, matches } = columns;
+  const firstDataIndex = cellRows.findIndex((cells) => weighCells(cells[index], cells[index + 1]));
+  // With spaces, a title row cannot be told from a header, so it is reported as a skipped row.
+  const header =
+    separator === " " ? null : findUnnamedHeader(rows, rows[firstDataIndex], [index, index + 1]);
+  // Under unknown names, small numbers are more likely counts or prices than degrees.
+  if (header && matches.every(({ crs, isPrecise }) => crs === "WGS84" && !isPrecise)) return null;
+
+  const isNamedXFirst =
+    header &&
+    matches[0].crs === "WGS84" &&
+    (identifyCoordinateField(header.cells[index])?.axis === "x" ||
+      identifyCoordinateField(header.cells[index + 1])?.axis === "y");
+  const isXFirst = isNamedXFirst || isMajority(matches, (match) => match.isXFirst);
+  return {
+    header,
+    coordinateRoles: { [index]: isXFirst ? "x" : "y", [index + 1]: isXFirst ? "y" : "x" },
+    score,
+    alignmentIndex: isAligned ? 1 : undefined,
+  };
+}
+
+/** Two bare integers are not enough: "3/4" and "12, 14" occur in notes and addresses. */
+function isPositionCell(cell = "") {
+  if (isWktCell(cell)) return true;
+  return /\d[.,]\d|[°º]|\d{6}|\d \d{3}/.test(cell) && parsePositionCell(cell).points !== undefined;
+}
+
+/** Finds a column whose cells each hold a whole position. */
+export function findPositionLayout(rows) {
+  const sampleRows = rows.slice(0, POSITION_SAMPLE_ROW_COUNT);
+  const candidates = [];
+  for (let index = 0; index < MAX_POSITION_COLUMN_COUNT; index += 1) {
+    const dataRows = sampleRows.filter(({ cells }) => isPositionCell(cells[index]));
+    if (dataRows.length === 0) continue;
+    const header = findUnnamedHeader(rows, dataRows[0], [index]);
+    const score = (POSITION_CELL_WEIGHT * dataRows.length * rows.length) / sampleRows.length;
+    candidates.push({ header, coordinateRoles: { [index]: "position" }, score });
+  }
+  return selectBest(candidates);
+}

@@ -1,0 +1,66 @@
+import { alignWords, findPrecisePosition, weighCells } from "./coordinateColumns";
+import { detectLayout } from "./detectLayout";
+import { findHeaderPairs } from "./layoutCandidates";
+import { createRowReader } from "./rowReader";
+import { splitRows } from "./splitRows";
+
+/** Reads delimited text. Every row that may hold a point becomes a marker or a skipped entry. */
+export async function readTable(text, context) {
+  const { collector, scheduler } = context;
+  const layout = await detectLayout(text, context);
+  const { separator, header, columns, crs, alignmentIndex, unsupportedCrsName } = layout;
+  const readCells = createRowReader(layout, collector);
+  const [xIndex, yIndex] = ["x", "y"].map((role) =>
+    columns.findIndex((column) => column.role === role),
+  );
+  const headerLine = header?.line ?? 0;
+  let conflictingHeaderText = null;
+
+  /** Two stray quotes, such as ditto marks, make the rows between them part of one cell. */
+  function reportQuotedRows({ line, cells }) {
+    const lineTexts = cells.join(separator).split("\n");
+    lineTexts.forEach((lineText, lineIndex) => {
+      const { [xIndex]: x, [yIndex]: y } = lineText.split(separator);
+      const isOwnPosition = x === cells[xIndex] && y === cells[yIndex];
+      if (!isOwnPosition && weighCells(y, x)?.isPrecise) {
+        collector.skip(line + lineIndex, "ROW_INSIDE_QUOTES", lineText);
+      }
+    });
+  }
+
+  /** Joined files repeat their header, and the second may have the axes in the other order. */
+  function readLaterHeader(cells) {
+    const pairs = xIndex === -1 || /\d/.test(cells[xIndex]) ? [] : findHeaderPairs(cells);
+    if (pairs.length === 0) return false;
+    const isRepeated = [xIndex, yIndex].every((index) => cells[index] === header?.cells[index]);
+    const hasSameAxes = pairs.some((pair) => pair.xIndex === xIndex && pair.yIndex === yIndex);
+    conflictingHeaderText = isRepeated || hasSameAxes ? null : cells.join(separator);
+    return true;
+  }
+
+  function readRow(row) {
+    const { line, cells } = row;
+    if (line <= headerLine) {
+      if (line < headerLine && findPrecisePosition(cells) !== -1) {
+        collector.skip(line, "ROW_ABOVE_HEADER", cells.join(separator));
+      }
+    } else if (row.hasUnclosedQuote) {
+      collector.skip(line, "UNCLOSED_QUOTE", cells.join(separator));
+    } else if (unsupportedCrsName) {
+      collector.skip(line, "UNSUPPORTED_CRS", unsupportedCrsName);
+    } else if (readLaterHeader(cells)) {
+      return;
+    } else if (conflictingHeaderText) {
+      collector.skip(line, "COLUMNS_CHANGED", conflictingHeaderText);
+    } else {
+      readCells(line, alignmentIndex === undefined ? cells : alignWords(cells, alignmentIndex));
+      if (row.lineCount > 1) reportQuotedRows(row);
+    }
+  }
+
+  for (const { rows, offset } of splitRows(text, separator)) {
+    rows.forEach(readRow);
+    await scheduler.yieldIfDue(Math.min(1, offset / text.length));
+  }
+  return { format: "text", crs, table: { separator, hasHeader: header !== null, columns } };
+}

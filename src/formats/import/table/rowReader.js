@@ -1,0 +1,115 @@
+import { removeFormulaGuard } from "../../formulaGuard";
+import { parseDecimal, parseElevation } from "../../parseNumbers";
+import { parsePositionCell } from "./positionCell";
+
+const INTEGER_PATTERN = /^\s*[-+−]?\d+\s*$/;
+const PLACEHOLDER_PATTERN = /^\s*(?:[-–—?]*|#?n\/?a|nan|null|none)\s*$/i;
+const SPLIT_DECIMALS_PATTERN = /(?:^|,)-?\d+,\d+,-?\d+,\d+(?:,|$)/;
+/** The group separator of a northing appears twice: "4.203.728". */
+const GROUP_SEPARATOR_PATTERN = /^\s*\d([.,])\d{3}\1/;
+
+function isNumberCell(cell = "") {
+  return parseDecimal(cell) !== null;
+}
+
+/** Returns a function that adds the point in one row's cells, or skips it with a reason. */
+export function createRowReader({ separator, header, columns, crs }, collector) {
+  const roles = columns.map((column) => column.role);
+  const findIndexes = (role) => roles.flatMap((other, index) => (other === role ? [index] : []));
+  const [xIndex, yIndex, positionIndex, elevationIndex] = ["x", "y", "position", "elevation"].map(
+    (role) => roles.indexOf(role),
+  );
+  const titleIndexes = findIndexes("title");
+  const noteIndexes = findIndexes("note");
+  const hasAxisColumns = xIndex !== -1 && yIndex !== -1;
+  const hasAdjacentAxes = Math.abs(xIndex - yIndex) === 1;
+  const isNoteLast = roles[roles.length - 1] === "note";
+  const textSeparator = separator === "\t" ? " " : separator;
+
+  function joinCells(textCells, joiner) {
+    const text =
+      textCells.length > 1
+        ? textCells.filter((cell) => cell?.trim()).join(joiner)
+        : (textCells[0] ?? "");
+    return removeFormulaGuard(text.trim());
+  }
+
+  /**
+   * Whether an integer coordinate may be only a part of one: decimal commas in a comma-separated
+   * row, degrees and minutes in separate cells, or a number that spilled from the title.
+   */
+  function hasAmbiguousNumbers(cells, x, y) {
+    const isXInteger = INTEGER_PATTERN.test(x);
+    const isYInteger = INTEGER_PATTERN.test(y);
+    if (crs === "EGSA87" ? !(isXInteger && Math.min(x, y) < 10_000) : !isXInteger && !isYInteger) {
+      return false;
+    }
+    const nextIndex = Math.max(xIndex, yIndex) + 1;
+    if (!isNumberCell(cells[nextIndex])) return false;
+    if (!hasAdjacentAxes) {
+      return isXInteger && isYInteger && isNumberCell(cells[Math.min(xIndex, yIndex) + 1]);
+    }
+    if (header && separator !== "," && separator !== " ") return false;
+    if (header && cells.slice(roles.length).some((cell) => cell.trim())) return true;
+    const isNextInteger = INTEGER_PATTERN.test(cells[nextIndex]);
+    return roles[nextIndex] === "note" && (!isNextInteger || isNumberCell(cells[nextIndex + 1]));
+  }
+
+  function addPoint(line, cells, x, y, positionElevationM) {
+    const noteCells = noteIndexes.map((index) => cells[index]);
+    // An unquoted separator splits a note in the last column into extra cells.
+    if (isNoteLast && cells.length > roles.length)
+      noteCells.push(cells.slice(roles.length).join(textSeparator));
+
+    const elevationText = cells[elevationIndex] ?? "";
+    const groupSeparator = GROUP_SEPARATOR_PATTERN.exec(y)?.[1];
+    const elevationM = parseElevation(elevationText, groupSeparator);
+    // Text in place of an elevation is kept in the note, so that neither it nor the point is lost.
+    if (elevationM === null && !PLACEHOLDER_PATTERN.test(elevationText.trim())) {
+      noteCells.unshift(elevationText);
+    }
+    collector.addPoint({
+      line,
+      title: joinCells(
+        titleIndexes.map((index) => cells[index]),
+        " ",
+      ),
+      note: joinCells(noteCells, textSeparator),
+      crs,
+      x,
+      y,
+      elevationM: elevationM ?? positionElevationM,
+    });
+  }
+
+  function readAxisCells(line, cells) {
+    const x = cells[xIndex] ?? "";
+    const y = cells[yIndex] ?? "";
+    if (x.trim() === "" && y.trim() === "") {
+      collector.skip(line, "NO_COORDINATES");
+    } else if (hasAmbiguousNumbers(cells, x, y)) {
+      const numberCells = cells.slice(Math.min(xIndex, yIndex));
+      collector.skip(line, "AMBIGUOUS_NUMBERS", numberCells.join(separator));
+    } else if (!hasAdjacentAxes && /^[EW][NS]$/.test(cells[xIndex + 1] + cells[yIndex + 1])) {
+      // GPS loggers write each hemisphere in the column after its value.
+      addPoint(line, cells, x + cells[xIndex + 1], y + cells[yIndex + 1]);
+    } else {
+      addPoint(line, cells, x, y);
+    }
+  }
+
+  function readPositionCell(line, cells) {
+    const { points = [], skipCode, value } = parsePositionCell(cells[positionIndex] ?? "");
+    if (skipCode) collector.skip(line, skipCode, value);
+    for (const { x, y, elevationM } of points) addPoint(line, cells, x, y, elevationM);
+  }
+
+  function skipUnknownCells(line, cells) {
+    const rowText = cells.join(separator);
+    const hasSplitDecimals = separator === "," && SPLIT_DECIMALS_PATTERN.test(rowText);
+    collector.skip(line, hasSplitDecimals ? "AMBIGUOUS_NUMBERS" : "UNKNOWN_COLUMNS", rowText);
+  }
+
+  if (hasAxisColumns) return readAxisCells;
+  return positionIndex === -1 ? skipUnknownCells : readPositionCell;
+}

@@ -1,0 +1,119 @@
+import { decodeXML, escapeText } from "entities";
+import { Parser } from "saxen";
+
+import { createFormatError } from "../formatError";
+import { createLineCounter } from "./lineCounter";
+
+const CHUNK_LENGTH = 16 * 1024;
+
+function createNameCache() {
+  const names = new Map();
+  return function splitName(tagName) {
+    if (!names.has(tagName)) {
+      const colonIndex = tagName.indexOf(":");
+      const prefix = tagName.slice(0, colonIndex + 1);
+      names.set(tagName, { prefix, name: tagName.slice(colonIndex + 1).toLowerCase() });
+    }
+    return names.get(tagName);
+  };
+}
+
+/**
+ * Streams an XML document and reports its records, such as the placemarks of a KML file.
+ *
+ * `selectSchema(rootName)` returns `{ recordNames, textNames, onRecord }`. A record is
+ * `{ name, line, attributes, childTexts, elements }`, and `elements` lists its descendants as
+ * `{ name, tagName, childTexts }`. `childTexts` maps each child in `textNames` to its text, and is
+ * null for a descendant without one. Names are in lower case and lose the record's namespace
+ * prefix; an extension element keeps its own.
+ */
+export async function readXmlRecords(text, selectSchema, scheduler) {
+  const parser = new Parser();
+  const getLine = createLineCounter(text);
+  const splitName = createNameCache();
+  let schema = null;
+  let record = null;
+  let element = null;
+  let textElement = null;
+  let searchOffset = 0;
+  let chunkStart = 0;
+
+  // The parser's own line lookup rescans its input, so the offset of each record is searched here.
+  function findLine(markup) {
+    searchOffset = Math.max(searchOffset, text.indexOf(markup, searchOffset)) + markup.length;
+    return getLine(searchOffset);
+  }
+
+  parser.on("openTag", (tagName, getAttributes) => {
+    const { prefix, name } = splitName(tagName);
+    schema ??= selectSchema(name);
+    if (record) {
+      const isExtension = prefix !== "" && prefix !== record.prefix;
+      element = {
+        name: isExtension ? tagName : name,
+        tagName,
+        parent: element,
+        text: "",
+        childTexts: null,
+      };
+      record.elements.push(element);
+      // HTML that was written into a description without CDATA is passed on as markup.
+      if (textElement) textElement.text += `<${name}>`;
+      else if (schema.textNames.has(element.name)) textElement = element;
+    } else if (schema.recordNames.has(name)) {
+      const line = findLine(`<${tagName}`);
+      record = { name, prefix, line, attributes: getAttributes(), elements: [], childTexts: {} };
+      element = record;
+    }
+  });
+
+  parser.on("closeTag", (tagName, decodeEntities, isSelfClosing) => {
+    if (!record) return;
+    if (element === textElement) {
+      element.parent.childTexts ??= {};
+      element.parent.childTexts[element.name] ??= element.text;
+      textElement = null;
+    } else if (textElement && !isSelfClosing) {
+      textElement.text += `</${splitName(tagName).name}>`;
+    }
+    if (element === record) {
+      schema.onRecord(record);
+      record = null;
+    }
+    element = element.parent;
+  });
+
+  parser.on("text", (content) => {
+    if (!textElement) return;
+    const decodedContent = content.includes("&") ? decodeXML(content) : content;
+    textElement.text += element === textElement ? decodedContent : escapeText(decodedContent);
+  });
+
+  parser.on("cdata", (content) => {
+    if (textElement) textElement.text += content;
+  });
+
+  parser.on("comment", (content) => {
+    if (content.includes("<")) findLine(content);
+  });
+
+  parser.on("error", (error, getContext) => {
+    const bufferStart = chunkStart === 0 ? 0 : text.lastIndexOf(">", chunkStart) + 1;
+    const line =
+      chunkStart === text.length
+        ? getLine(text.trimEnd().length)
+        : getLine(bufferStart) + getContext().line;
+    throw createFormatError("MALFORMED_FILE", `XML error at line ${line}: ${error.message}`, line);
+  });
+
+  while (chunkStart < text.length) {
+    // Ending a chunk at a tag keeps the parser from buffering and rescanning a long text node.
+    const tagOffset = text.indexOf("<", chunkStart + CHUNK_LENGTH);
+    const chunkEnd = tagOffset === -1 ? text.length : tagOffset;
+    parser.write(text.slice(chunkStart, chunkEnd));
+    chunkStart = chunkEnd;
+    await scheduler.yieldIfDue(chunkStart / text.length);
+  }
+  parser.end();
+  if (!schema) throw createFormatError("MALFORMED_FILE", "XML has no root element");
+}

@@ -1,0 +1,27 @@
+/** Why a row or feature was not imported, by code, in i18next syntax. */
+export const SKIP_REASON_TEMPLATES = {
+  NO_COORDINATES: "No coordinates in this row",
+  NO_GEOMETRY: "This item has no coordinates",
+  NOT_A_POINT: "Not a point ({{value}})",
+  INVALID_POSITION: "Cannot read the coordinates “{{value}}”",
+  LAT_MISSING: "Latitude is missing",
+  LON_MISSING: "Longitude is missing",
+  EASTING_MISSING: "E is missing",
+  NORTHING_MISSING: "N is missing",
+  LAT_INVALID: "Cannot read “{{value}}” as a latitude",
+  LON_INVALID: "Cannot read “{{value}}” as a longitude",
+  EASTING_INVALID: "Cannot read “{{value}}” as E in metres",
+  NORTHING_INVALID: "Cannot read “{{value}}” as N in metres",
+  LAT_OUT_OF_RANGE: "Latitude must be between −90 and 90, but is {{value}}",
+  LON_OUT_OF_RANGE: "Longitude must be between −180 and 180, but is {{value}}",
+  EASTING_OUT_OF_RANGE: "E must be between 100 000 and 900 000, but is {{value}}",
+  NORTHING_OUT_OF_RANGE: "N must be between 3 800 000 and 4 700 000, but is {{value}}",
+  UNSUPPORTED_CRS: "The file names a coordinate system that the app cannot convert: {{value}}",
+  UNKNOWN_COLUMNS: "Cannot tell which columns hold the coordinates in “{{value}}”",
+  AMBIGUOUS_NUMBERS:
+    "“{{value}}” can be read in more than one way. Write each coordinate as one number with a decimal point",
+  UNCLOSED_QUOTE: "A quotation mark is not closed in “{{value}}”",
+  ROW_INSIDE_QUOTES: "“{{value}}” is inside a quotation that starts on an earlier line",
+  ROW_ABOVE_HEADER: "“{{value}}” is above the header row",
+  COLUMNS_CHANGED: "This row is under a second header with other columns: “{{value}}”",
+};
