@@ -6,7 +6,7 @@ export { parseDecimal } from "./parseNumbers";
 const MAX_PAIR_LENGTH = 120;
 const GEO_LINK_PATTERN = /^geo:([-+\d.]+),([-+\d.]+)(?:,[-+\d.]+)?(;[^?]*)?(?:\?(.*))?$/i;
 const GEO_QUERY_PATTERN = /(?:^|&)q=([-+\d.]+)(?:,|%2C)(?: |%20)?([-+\d.]+)(?:$|[ (&%])/i;
-const SEPARATOR_PATTERN = /\s*[,;·/]\s*|\s+/g;
+const SEPARATOR_PATTERN = /\s*[,;·/]\s*|\s+|(?<=["″'′°][NS])(?=\d)/g;
 const GRID_LABEL_PATTERN = /^[ENXYΕΝΧΥΨ]\s*[:=]?|[ENΕΝ]$/i;
 const NUMBERS_ONLY_PATTERN = /^[-+−\d.,;\s]+$/;
 

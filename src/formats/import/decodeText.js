@@ -6,12 +6,13 @@ import { createFormatError } from "../formatError";
 /** Enough for an XML declaration. A longer scan would obey a `<meta charset>` inside a note. */
 const SNIFF_OPTIONS = { defaultEncoding: "UTF-8", maxBytes: 80 };
 const BINARY_SCAN_LENGTH = 1024;
+const MAX_STRAY_NUL_COUNT = 2;
 const CHUNK_LENGTH = 64 * 1024;
 
 /** Images and office documents have NUL bytes near their start; a PDF may have none. */
 function isBinaryFile(bytes) {
   const head = String.fromCharCode(...bytes.subarray(0, BINARY_SCAN_LENGTH));
-  return head.includes("\0") || head.startsWith("%PDF-");
+  return head.split("\0").length > MAX_STRAY_NUL_COUNT + 1 || head.startsWith("%PDF-");
 }
 
 function decodeBytes(bytes, label) {

@@ -56,8 +56,11 @@ const NOTE_NAMES = defineNames(
 const CODE_NAMES = defineNames("code κωδικός d cmt");
 const ELEVATION_NAMES = defineNames("elevation elev ele z h υψόμετρο altitude alt");
 const HEIGHT_NAMES = defineNames("height ύψος");
-/** Heights in feet, accuracies and antenna heights are not elevations in metres. */
-const OTHER_HEIGHT_PATTERN = /(?:^|[^a-z])ft(?:$|[^a-z])|feet|acc|err|rms|std|antenna/i;
+const FEET_PATTERN = /(?:^|[^a-z])ft(?:$|[^a-z])|feet/i;
+/** "Lat error" and "Antenna H" contain a coordinate's name without being that coordinate. */
+const DISQUALIFYING_WORDS = defineNames(
+  "acc accuracy err error rms std sd sigma delta offset antenna ακρίβεια σφάλμα",
+);
 
 /** Returns the indexes of the fields that are one of `names`, in the order of `names`. */
 function findWholeMatches(fieldWords, names) {
@@ -67,9 +70,10 @@ function findWholeMatches(fieldWords, names) {
 
 /** Also returns, after the whole matches, fields with one of `names` as a word: "target_x". */
 function findMatches(fieldWords, names) {
-  const wordMatches = fieldWords.flatMap((words, index) =>
-    words.some((word) => names.includes(word)) ? [index] : [],
-  );
+  const isMatch = (words) =>
+    words.some((word) => names.includes(word)) &&
+    !words.some((word) => DISQUALIFYING_WORDS.includes(word));
+  const wordMatches = fieldWords.flatMap((words, index) => (isMatch(words) ? [index] : []));
   return [...new Set([...findWholeMatches(fieldWords, names), ...wordMatches])];
 }
 
@@ -123,6 +127,6 @@ export function findAttributeFields(fieldNames) {
     elevation: [
       ...findMatches(fieldWords, ELEVATION_NAMES),
       ...findWholeMatches(fieldWords, HEIGHT_NAMES),
-    ].find((index) => !OTHER_HEIGHT_PATTERN.test(fieldNames[index])),
+    ].find((index) => !FEET_PATTERN.test(fieldNames[index])),
   };
 }

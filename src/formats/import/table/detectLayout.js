@@ -10,6 +10,7 @@ import {
   findNamedLayout,
   findPositionLayout,
   findUnnamedHeader,
+  isMajority,
 } from "./layoutCandidates";
 import { parsePositionCell } from "./positionCell";
 import { splitRows } from "./splitRows";
@@ -47,10 +48,12 @@ function createUnknownLayout(rows) {
 function findCandidate(sampleText, separator) {
   const rows = readSampleRows(sampleText, separator);
   const namedLayout = findNamedLayout(rows, separator);
-  if (namedLayout) {
+  const adjacentLayout = namedLayout?.score > 0 ? null : findAdjacentLayout(rows, separator);
+  // A title row such as "North fence, east side" looks like a header, but no positions are under
+  // its names. Only EGSA87 values are distinctive enough to overrule it.
+  if (namedLayout && !adjacentLayout?.isGrid) {
     return { ...namedLayout, separator, rows, score: namedLayout.score * NAMED_HEADER_FACTOR + 1 };
   }
-  const adjacentLayout = findAdjacentLayout(rows, separator);
   const isConclusive = adjacentLayout?.score >= 2 * rows.length;
   const positionLayout = isConclusive ? null : findPositionLayout(rows);
   const layout =
@@ -81,20 +84,31 @@ function assignRolesByOrder(roles, cellRows, crs) {
   });
 }
 
+function detectPositionCrs(cells) {
+  const points = cells.flatMap((cell) => parsePositionCell(cell).points?.[0] ?? []);
+  return isMajority(points, (point) => point.crs === "EGSA87") ? "EGSA87" : "WGS84";
+}
+
+function detectAxisCrs(xName, cellPairs) {
+  const field = identifyCoordinateField(xName);
+  // Small values under E and N belong to a local grid, and are not degrees.
+  if (field?.crs === "EGSA87") return "EGSA87";
+  const matches = cellPairs.flatMap(([x, y]) => weighCells(y, x) ?? []);
+  if (isMajority(matches, (match) => match.crs === "EGSA87" && match.isPrecise)) return "EGSA87";
+  if (field?.crs === "WGS84") return "WGS84";
+  // Under X and Y, a few values of a local grid can fall in the range of degrees.
+  const numberPairs = cellPairs.filter((pair) => pair.every((cell) => parseDecimal(cell) !== null));
+  const degreeCount = matches.filter((match) => match.crs === "WGS84").length;
+  return degreeCount < (field ? numberPairs : matches).length / 2 ? "EGSA87" : "WGS84";
+}
+
 function detectCrs(roles, names, cellRows) {
   const [xIndex, yIndex, positionIndex] = ["x", "y", "position"].map((role) => roles.indexOf(role));
-  const namedCrs = identifyCoordinateField(names[xIndex] ?? "")?.crs;
-  // Small values under E and N belong to a local grid, and are not degrees.
-  if (namedCrs === "EGSA87") return namedCrs;
-  const matches = cellRows
-    .map((cells) =>
-      positionIndex === -1
-        ? weighCells(cells[yIndex], cells[xIndex])
-        : parsePositionCell(cells[positionIndex] ?? "").points?.[0],
-    )
-    .filter((match) => match && (namedCrs !== "WGS84" || match.crs === "WGS84" || match.isPrecise));
-  const gridCount = matches.filter((match) => match.crs === "EGSA87").length;
-  return gridCount > matches.length / 2 ? "EGSA87" : "WGS84";
+  if (xIndex === -1 || yIndex === -1) {
+    return detectPositionCrs(cellRows.map((cells) => cells[positionIndex] ?? ""));
+  }
+  const cellPairs = cellRows.map((cells) => [cells[xIndex] ?? "", cells[yIndex] ?? ""]);
+  return detectAxisCrs(names[xIndex] ?? "", cellPairs);
 }
 
 function describeLayout({ separator, rows, header, coordinateRoles, alignmentIndex }, overrides) {

@@ -1,8 +1,8 @@
 // Three ways to find the coordinates in sample rows. Each returns null, or
-// `{ header, coordinateRoles, score, isNamed?, alignmentIndex? }`, where `header` is a row or null
+// `{ header, coordinateRoles, score, isGrid?, alignmentIndex? }`, where `header` is a row or null
 // and `coordinateRoles` maps column indexes to "x", "y" or "position".
 import { parseDecimal } from "../../parseNumbers";
-import { findCoordinateFields, identifyCoordinateField } from "../fieldNames";
+import { findAttributeFields, findCoordinateFields, identifyCoordinateField } from "../fieldNames";
 import {
   alignWords,
   findCoordinateColumns,
@@ -11,8 +11,8 @@ import {
 } from "./coordinateColumns";
 import { isWktCell, parsePositionCell } from "./positionCell";
 
-/** A fraction or a long integer. A header may hold a short integer, such as a year. */
-const MEASUREMENT_PATTERN = /^\s*[-+−]?\d+(?:[.,°]\s?\d|\d{4})/;
+/** A fraction, an angle or a long integer. A header may hold a short integer, such as a year. */
+const MEASUREMENT_PATTERN = /^\s*(?:[-+−]|[NSEW] ?)?\d+(?:[.,: ]\d|\d{4}| ?[°º]| ?[NSEW]\s*$)/;
 const MAX_POSITION_COLUMN_COUNT = 30;
 const POSITION_SAMPLE_ROW_COUNT = 10;
 const POSITION_CELL_WEIGHT = 3;
@@ -21,7 +21,7 @@ function selectBest(candidates) {
   return candidates.reduce((best, next) => (next.score > (best?.score ?? -1) ? next : best), null);
 }
 
-function isMajority(items, predicate) {
+export function isMajority(items, predicate) {
   return items.filter(predicate).length > items.length / 2;
 }
 
@@ -42,7 +42,6 @@ function scoreNamedPair({ xIndex, yIndex }, header, rows, separator) {
     header,
     coordinateRoles: { [xIndex]: isSwapped ? "y" : "x", [yIndex]: isSwapped ? "x" : "y" },
     score: matches.reduce((sum, match) => sum + Math.min(match.weight, 1), 0),
-    isNamed: true,
     alignmentIndex,
   };
 }
@@ -61,13 +60,25 @@ export function findNamedLayout(rows, separator) {
   return selectBest(candidatesByRow.reverse().flat());
 }
 
-/** Returns the row above `firstDataRow` if it has no number and fills the columns at `indexes`. */
+/** Whether `cells` hold no number, and a different name in each column of `indexes`. */
+function canBeHeader(cells, indexes) {
+  const names = indexes.map((index) => cells[index] ?? "");
+  return (
+    new Set(names).size === names.length &&
+    names.every((name) => /^\s*[^\s\d-]/.test(name)) &&
+    cells.every((cell) => parseDecimal(cell) === null && !MEASUREMENT_PATTERN.test(cell))
+  );
+}
+
+/** Returns the header above `firstDataRow` whose coordinate names are unknown, or null. */
 export function findUnnamedHeader(rows, firstDataRow, indexes) {
-  const row = rows[rows.indexOf(firstDataRow) - 1];
-  const isHeader =
-    row?.cells.every((cell) => parseDecimal(cell) === null && !MEASUREMENT_PATTERN.test(cell)) &&
-    indexes.every((index) => /^\s*[^\s\d-]/.test(row.cells[index] ?? ""));
-  return isHeader ? row : null;
+  const candidates = rows.filter(
+    (row) => row.line < firstDataRow?.line && canBeHeader(row.cells, indexes),
+  );
+  const titledCandidates = candidates.filter(
+    ({ cells }) => findAttributeFields(cells).title !== undefined,
+  );
+  return titledCandidates.pop() ?? candidates.pop() ?? null;
 }
 
 /** Finds two adjacent columns whose values are positions. */
@@ -95,6 +106,7 @@ export function findAdjacentLayout(rows, separator) {
     header,
     coordinateRoles: { [index]: isXFirst ? "x" : "y", [index + 1]: isXFirst ? "y" : "x" },
     score,
+    isGrid: matches.every(({ crs, isPrecise }) => crs === "EGSA87" && isPrecise),
     alignmentIndex: isAligned ? 1 : undefined,
   };
 }

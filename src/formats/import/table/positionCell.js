@@ -5,6 +5,7 @@ import { parseDecimal } from "../../parseNumbers";
 
 const WKT_PATTERN =
   /^(?:SRID=(\d+);)?((?:MULTI)?(?:POINT|LINESTRING|POLYGON)|GEOMETRYCOLLECTION) ?(ZM|Z|M)? *(?=\(|EMPTY$)/i;
+const LON_FIRST_NAME_PATTERN = /(?:lon[a-z]{0,6}|lng)[^a-z]{0,3}lat|\bx[^a-z]{0,3}y\b/i;
 const SUPPORTED_SRIDS = ["4326", "2100"];
 
 function parseWktPosition(positionText, dimensions) {
@@ -29,16 +30,22 @@ function parseWkt(text, [prefix, srid, type, dimensions]) {
 }
 
 export function isWktCell(cell) {
-  return WKT_PATTERN.test(cell.trim());
+  return WKT_PATTERN.test(cell.trim()) && cell.trim().endsWith(")");
 }
 
-/** Returns `{ points: [{ crs, x, y, elevationM? }] }` or `{ skipCode, value }`. */
-export function parsePositionCell(cell) {
+/**
+ * Returns `{ points: [{ crs, x, y, elevationM? }] }` or `{ skipCode, value }`. A pair of degrees is
+ * latitude first, unless `columnName` gives the other order.
+ */
+export function parsePositionCell(cell, columnName = "") {
   const text = cell.trim();
   if (text === "") return { skipCode: "NO_COORDINATES" };
   const wktMatch = WKT_PATTERN.exec(text);
   if (wktMatch) return parseWkt(text, wktMatch);
   const pair = parseCoordinatePair(text);
   if (!pair) return { skipCode: "INVALID_POSITION", value: text };
-  return { points: [{ crs: pair.crs, x: pair.lon ?? pair.easting, y: pair.lat ?? pair.northing }] };
+  const { crs, lat, lon, easting, northing } = pair;
+  if (crs === "EGSA87") return { points: [{ crs, x: easting, y: northing }] };
+  const isLonFirst = LON_FIRST_NAME_PATTERN.test(columnName) && !/[NS]/i.test(text);
+  return { points: [isLonFirst ? { crs, x: lat, y: lon } : { crs, x: lon, y: lat }] };
 }

@@ -1,8 +1,11 @@
+import { identifyCoordinateField } from "../fieldNames";
 import { alignWords, findPrecisePosition, weighCells } from "./coordinateColumns";
 import { detectLayout } from "./detectLayout";
 import { findHeaderPairs } from "./layoutCandidates";
 import { createRowReader } from "./rowReader";
 import { splitRows } from "./splitRows";
+
+const DIGIT_START_PATTERN = /^\s*-?\d/;
 
 /** Reads delimited text. Every row that may hold a point becomes a marker or a skipped entry. */
 export async function readTable(text, context) {
@@ -28,14 +31,22 @@ export async function readTable(text, context) {
     });
   }
 
-  /** Joined files repeat their header, and the second may have the axes in the other order. */
-  function readLaterHeader(cells) {
-    const pairs = xIndex === -1 || /\d/.test(cells[xIndex]) ? [] : findHeaderPairs(cells);
-    if (pairs.length === 0) return false;
-    const isRepeated = [xIndex, yIndex].every((index) => cells[index] === header?.cells[index]);
-    const hasSameAxes = pairs.some((pair) => pair.xIndex === xIndex && pair.yIndex === yIndex);
-    conflictingHeaderText = isRepeated || hasSameAxes ? null : cells.join(separator);
-    return true;
+  /** Joined files repeat their header, and the second may have the axes in other columns. */
+  function isLaterHeader(cells) {
+    const axisCells = [cells[xIndex] ?? "", cells[yIndex] ?? ""];
+    return (
+      !DIGIT_START_PATTERN.test(axisCells[0]) &&
+      (header !== null || collector.getResult().markers.length > 0) &&
+      axisCells.some(identifyCoordinateField) &&
+      findHeaderPairs(cells).length > 0
+    );
+  }
+
+  function hasSameAxes(cells) {
+    return (
+      [xIndex, yIndex].every((index) => cells[index] === header?.cells[index]) ||
+      findHeaderPairs(cells).some((pair) => pair.xIndex === xIndex && pair.yIndex === yIndex)
+    );
   }
 
   function readRow(row) {
@@ -48,8 +59,8 @@ export async function readTable(text, context) {
       collector.skip(line, "UNCLOSED_QUOTE", cells.join(separator));
     } else if (unsupportedCrsName) {
       collector.skip(line, "UNSUPPORTED_CRS", unsupportedCrsName);
-    } else if (readLaterHeader(cells)) {
-      return;
+    } else if (isLaterHeader(cells)) {
+      conflictingHeaderText = hasSameAxes(cells) ? null : cells.join(separator);
     } else if (conflictingHeaderText) {
       collector.skip(line, "COLUMNS_CHANGED", conflictingHeaderText);
     } else {

@@ -99,7 +99,8 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
   }
 
   function readPositionCell(line, cells) {
-    const { points = [], skipCode, value } = parsePositionCell(cells[positionIndex] ?? "");
+    const cell = cells[positionIndex] ?? "";
+    const { points = [], skipCode, value } = parsePositionCell(cell, columns[positionIndex].name);
     if (skipCode) collector.skip(line, skipCode, value);
     for (const { x, y, elevationM } of points) addPoint(line, cells, x, y, elevationM);
   }
