@@ -1,42 +1,12 @@
 // A KML or GPX description may hold HTML, and a note is plain text.
 import { decodeHTMLStrict, escapeText } from "entities";
-import { Parser } from "htmlparser2";
+
+import { convertHtmlToText } from "./htmlToText";
 
 const TAG_PATTERN = /<\/?[a-z][a-z\d:]*(?:\s[^<>]*)?\/?>/i;
 const ENTITY_PATTERN = /&#?\w+;/;
 /** Bounds the time spent on one description. A note keeps only its start in any case. */
 const MAX_HTML_LENGTH = 30_000;
-
-const HIDDEN_TAGS = new Set(["script", "style", "title"]);
-const TAG_SEPARATORS = new Map([
-  ..."br p div li tr table hr dt dd pre h1 h2 h3 h4 h5 h6".split(" ").map((tag) => [tag, "\n"]),
-  ["td", " "],
-  ["th", " "],
-]);
-
-function convertHtmlToText(html) {
-  let text = "";
-  let isHidden = false;
-  const parser = new Parser({
-    onopentagname(tag) {
-      isHidden = HIDDEN_TAGS.has(tag);
-      text += TAG_SEPARATORS.get(tag) ?? "";
-    },
-    onclosetag(tag) {
-      isHidden = false;
-      text += TAG_SEPARATORS.get(tag) ?? "";
-    },
-    ontext(content) {
-      if (!isHidden) text += content.includes("\n") ? content.replace(/\n/g, " ") : content;
-    },
-  });
-  parser.end(html);
-  return text
-    .split("\n")
-    .map((line) => line.trim().replace(/\s{2,}/g, " "))
-    .filter(Boolean)
-    .join("\n");
-}
 
 export function convertDescriptionToNote(description) {
   if (description.length > MAX_HTML_LENGTH) {

@@ -8,6 +8,8 @@ const GEO_LINK_PATTERN = /^geo:([-+\d.]+),([-+\d.]+)(?:,[-+\d.]+)?(;[^?]*)?(?:\?
 const GEO_QUERY_PATTERN = /(?:^|&)q=([-+\d.]+)(?:,|%2C)(?: |%20)?([-+\d.]+)(?:$|[ (&%])/i;
 const SEPARATOR_PATTERN = /\s*[,;·/]\s*|\s+|(?<=["″'′°][NS])(?=\d)/g;
 const GRID_LABEL_PATTERN = /^[ENXYΕΝΧΥΨ]\s*[:=]?|[ENΕΝ]$/i;
+const LAT_LABEL_PATTERN = /^(?:φ|lat(?:itude)?)\s*[:=]?/i;
+const LON_LABEL_PATTERN = /^(?:λ|lng|lon(?:g|gitude)?)\s*[:=]?/i;
 const NUMBERS_ONLY_PATTERN = /^[-+−\d.,;\s]+$/;
 
 /**
@@ -81,7 +83,8 @@ function parseSplitPair(firstText, secondText) {
   )?.position;
   if (gridPosition?.crs === "EGSA87") return gridPosition;
   if (!hasSameNotation(firstText, secondText)) return null;
-  return identifyPosition(firstText, secondText)?.position ?? null;
+  const latText = firstText.replace(LAT_LABEL_PATTERN, "");
+  return identifyPosition(latText, secondText.replace(LON_LABEL_PATTERN, ""))?.position ?? null;
 }
 
 /**

@@ -13,8 +13,8 @@ const POINT_SIZE_M = 0.5;
 /** $PDMODE for a circle with a cross. The default is a single pixel. */
 const POINT_STYLE = 34;
 
-/** Everything but printable ASCII and the Greek alphabet, and the backslash of format codes. */
-const ESCAPED_CHARACTER_PATTERN = /[^ -[\]-~ΆΈ-ΊΌΎ-ΡΣ-ώ]/g;
+/** Characters that Windows-1253 lacks, and a backslash that would start such an escape. */
+const ESCAPED_CHARACTER_PATTERN = /[^ -~ΆΈ-ΊΌΎ-ΡΣ-ώ΄°±²³µ·«»€–—‘’“”…]|\\(?=[UuMm]\+)/g;
 
 function escapeCharacter(character) {
   return `\\U+${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}`;
@@ -26,7 +26,7 @@ function formatLabel(title) {
     .replace(/[\0-\x1f\x7f]+/g, " ")
     .replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, "?")
     .replace(ESCAPED_CHARACTER_PATTERN, escapeCharacter)
-    .replace(/%{2,}/g, (percentSigns) => percentSigns.repeat(3))
+    .replace(/%(?=%)/g, "% ")
     .replaceAll("^", "^ ");
 }
 

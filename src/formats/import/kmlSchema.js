@@ -5,21 +5,20 @@ const RECORD_NAMES = new Set(["placemark"]);
 const TEXT_NAMES = new Set(["name", "description", "coordinates", "altitudemode"]);
 const OTHER_GEOMETRY_PATTERN = /(?:linestring|linearring|polygon|track|model)$/i;
 
-/** Splits "lon,lat[,alt]" or "lon lat [alt]". Returns null for anything but one position. */
-function splitPosition(coordinates) {
-  const values = coordinates.split(coordinates.includes(",") ? "," : /\s+/);
-  if (values.length < 2 || values.length > 4) return null;
-  if (values.some((value) => value.trim() && parseDecimal(value) === null)) return null;
+/** Parses "lon,lat[,alt]" or "lon lat [alt]". Returns null for anything but one position. */
+function parsePosition(coordinates) {
+  const valueTexts = coordinates.split(coordinates.includes(",") ? "," : /\s+/, 5);
+  if (valueTexts[valueTexts.length - 1] === "") valueTexts.pop();
+  const values = valueTexts.map(parseDecimal);
+  if (values.length < 2 || values.length > 4 || values.includes(null)) return null;
   // Four values are a position with an extra value, unless they come from two decimal commas.
-  if (values.length === 4 && !values[0].includes(".")) return null;
-  return values;
+  return values.length === 4 && !valueTexts[0].includes(".") ? null : values;
 }
 
 /** Programs write altitude 0 for "none", and a height above the ground is not an elevation. */
-function readElevation(altitudeText = "", altitudeMode = "") {
-  const altitudeM = parseDecimal(altitudeText);
-  if (altitudeMode.includes("relative")) return null;
-  return altitudeM === 0 && !altitudeMode.includes("absolute") ? null : altitudeM;
+function readElevation(altitudeM, altitudeMode = "") {
+  if (altitudeMode.includes("relative")) return undefined;
+  return altitudeM === 0 && !altitudeMode.includes("absolute") ? undefined : altitudeM;
 }
 
 function readPlacemark({ line, childTexts, elements }, collector) {
@@ -34,7 +33,7 @@ function readPlacemark({ line, childTexts, elements }, collector) {
   const note = convertDescriptionToNote(childTexts.description ?? "");
   for (const point of points) {
     const coordinates = point.childTexts?.coordinates?.trim() ?? "";
-    const values = splitPosition(coordinates);
+    const values = parsePosition(coordinates);
     if (values) {
       const elevationM = readElevation(values[2], point.childTexts.altitudemode);
       collector.addPoint({

@@ -74,7 +74,7 @@ function createFeatureLocator(text) {
   const getLine = createLineCounter(text);
   let offset = 0;
   return function findNextLine() {
-    offset = Math.max(offset, text.indexOf('"Feature"', offset + 1));
+    if (offset !== -1) offset = text.indexOf('"Feature"', offset + 1);
     return getLine(offset);
   };
 }

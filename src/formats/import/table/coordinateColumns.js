@@ -84,9 +84,7 @@ export function alignWords(cells, coordinateIndex) {
   if (coordinateIndex === 0 || expectedMatch?.weight >= MAX_DEGREE_WEIGHT) return cells;
   const index = findPrecisePosition(cells);
   if (index === -1) return cells;
-  const leadingCells = Array.from({ length: coordinateIndex }, (_, cellIndex) => {
-    const endIndex = cellIndex === coordinateIndex - 1 ? index : Math.min(cellIndex + 1, index);
-    return cells.slice(cellIndex, endIndex).join(" ");
-  });
-  return [...leadingCells, ...cells.slice(index)];
+  if (index <= coordinateIndex) return [...Array(coordinateIndex - index).fill(""), ...cells];
+  const title = cells.slice(coordinateIndex - 1, index).join(" ");
+  return [...cells.slice(0, coordinateIndex - 1), title, ...cells.slice(index)];
 }

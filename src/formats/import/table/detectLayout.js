@@ -75,8 +75,10 @@ function assignRolesByName(roles, names) {
 function assignRolesByOrder(roles, cellRows, crs) {
   const firstIndex = roles.findIndex(Boolean);
   const nextIndex = firstIndex + roles.filter(Boolean).length;
+  const nextCells = cellRows.map((cells) => cells[nextIndex]?.trim()).filter(Boolean);
   const hasElevation =
-    crs === "EGSA87" && cellRows.some((cells) => parseElevation(cells[nextIndex] ?? "") !== null);
+    crs === "EGSA87" &&
+    (nextCells.length === 0 || nextCells.some((cell) => parseElevation(cell) !== null));
   return roles.map((role, index) => {
     if (role || firstIndex === -1) return role ?? "ignored";
     if (index < firstIndex) return "title";

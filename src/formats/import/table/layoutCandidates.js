@@ -25,11 +25,16 @@ export function isMajority(items, predicate) {
   return items.filter(predicate).length > items.length / 2;
 }
 
+/** Returns the candidate for one named pair of columns, or [] when there is none. */
 function scoreNamedPair({ xIndex, yIndex }, header, rows, separator) {
   const isAligned = separator === " " && Math.abs(xIndex - yIndex) === 1;
   const alignmentIndex = isAligned ? Math.min(xIndex, yIndex) : undefined;
-  const matches = rows
-    .filter((row) => row.line > header.line)
+  const dataRows = rows.filter((row) => row.line > header.line);
+  // In "lat deg lon deg", the words of the header are not the columns of the rows.
+  const isShorter = ({ cells }) => cells.length < header.cells.length;
+  if (separator === " " && !isAligned && isMajority(dataRows, isShorter)) return [];
+
+  const matches = dataRows
     .map(({ cells }) => (isAligned ? alignWords(cells, alignmentIndex) : cells))
     .map((cells) => weighCells(cells[yIndex], cells[xIndex]))
     .filter(Boolean);
@@ -55,7 +60,7 @@ export function findHeaderPairs(cells) {
 /** Finds a header that names the coordinates. Of two above the same rows, the lower one wins. */
 export function findNamedLayout(rows, separator) {
   const candidatesByRow = rows.map((header) =>
-    findHeaderPairs(header.cells).map((pair) => scoreNamedPair(pair, header, rows, separator)),
+    findHeaderPairs(header.cells).flatMap((pair) => scoreNamedPair(pair, header, rows, separator)),
   );
   return selectBest(candidatesByRow.reverse().flat());
 }
@@ -81,6 +86,16 @@ export function findUnnamedHeader(rows, firstDataRow, indexes) {
   return titledCandidates.pop() ?? candidates.pop() ?? null;
 }
 
+/** Whether a half-recognized header, or a row that does not line up, puts the longitude first. */
+function hasXFirstNames(header, index, leadingRows) {
+  if (header) {
+    const [first, second] = header.cells.slice(index).map(identifyCoordinateField);
+    return first?.axis === "x" || second?.axis === "y";
+  }
+  const pairs = leadingRows.flatMap(({ cells }) => findHeaderPairs(cells));
+  return pairs.some(({ xIndex, yIndex }) => xIndex < yIndex);
+}
+
 /** Finds two adjacent columns whose values are positions. */
 export function findAdjacentLayout(rows, separator) {
   const isAligned = separator === " " && rows.some(({ cells }) => findPrecisePosition(cells) > 0);
@@ -97,10 +112,7 @@ export function findAdjacentLayout(rows, separator) {
   if (header && matches.every(({ crs, isPrecise }) => crs === "WGS84" && !isPrecise)) return null;
 
   const isNamedXFirst =
-    header &&
-    matches[0].crs === "WGS84" &&
-    (identifyCoordinateField(header.cells[index])?.axis === "x" ||
-      identifyCoordinateField(header.cells[index + 1])?.axis === "y");
+    matches[0].crs === "WGS84" && hasXFirstNames(header, index, rows.slice(0, firstDataIndex));
   const isXFirst = isNamedXFirst || isMajority(matches, (match) => match.isXFirst);
   return {
     header,

@@ -16,14 +16,17 @@ function isNumberCell(cell = "") {
 export function createRowReader({ separator, header, columns, crs }, collector) {
   const roles = columns.map((column) => column.role);
   const findIndexes = (role) => roles.flatMap((other, index) => (other === role ? [index] : []));
-  const [xIndex, yIndex, positionIndex, elevationIndex] = ["x", "y", "position", "elevation"].map(
-    (role) => roles.indexOf(role),
-  );
+  const [xIndex, yIndex, positionIndex] = ["x", "y", "position"].map((role) => roles.indexOf(role));
+  // Without a header, the columns come from the first rows, and elevations may start only later.
+  if (!header && crs === "EGSA87" && roles.length === Math.max(xIndex, yIndex) + 1) {
+    roles.push("elevation");
+  }
+  const elevationIndex = roles.indexOf("elevation");
   const titleIndexes = findIndexes("title");
   const noteIndexes = findIndexes("note");
   const hasAxisColumns = xIndex !== -1 && yIndex !== -1;
   const hasAdjacentAxes = Math.abs(xIndex - yIndex) === 1;
-  const isNoteLast = roles[roles.length - 1] === "note";
+  const keepsExtraCells = roles[roles.length - 1] !== "ignored";
   const textSeparator = separator === "\t" ? " " : separator;
 
   function joinCells(textCells, joiner) {
@@ -52,14 +55,16 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
     if (header && separator !== "," && separator !== " ") return false;
     if (header && cells.slice(roles.length).some((cell) => cell.trim())) return true;
     const isNextInteger = INTEGER_PATTERN.test(cells[nextIndex]);
-    return roles[nextIndex] === "note" && (!isNextInteger || isNumberCell(cells[nextIndex + 1]));
+    const isNextNote = (roles[nextIndex] ?? "note") === "note";
+    return isNextNote && (!isNextInteger || isNumberCell(cells[nextIndex + 1]));
   }
 
   function addPoint(line, cells, x, y, positionElevationM) {
     const noteCells = noteIndexes.map((index) => cells[index]);
-    // An unquoted separator splits a note in the last column into extra cells.
-    if (isNoteLast && cells.length > roles.length)
-      noteCells.push(cells.slice(roles.length).join(textSeparator));
+    // Extra cells are a note, or the rest of one that an unquoted separator split.
+    if (keepsExtraCells && cells.length > roles.length) {
+      noteCells.push(joinCells(cells.slice(roles.length), textSeparator));
+    }
 
     const elevationText = cells[elevationIndex] ?? "";
     const groupSeparator = GROUP_SEPARATOR_PATTERN.exec(y)?.[1];

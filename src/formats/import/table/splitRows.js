@@ -6,14 +6,14 @@ const MAX_RECORD_LENGTH = 256 * 1024;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const ANGLE = `[-+−]?${NUMBER}[°º](?: ?${NUMBER}['′’](?: ?${NUMBER}(?:["″”]|''))?)?`;
-/** Quoted text, an angle with inner spaces such as `N 37° 59'`, or a run of other characters. */
+/** Quoted text, an angle such as `N 37° 59'`, a name such as `X (m)`, or any other word. */
 const WORD_PATTERN = new RegExp(
-  String.raw`"[^"]*"(?!\S)|(?:[NSEW] ${ANGLE}|${ANGLE}(?: ?[NSEW])?)(?!\S)|\S+`,
+  String.raw`"[^"]*"(?!\S)|(?:[NSEW] ${ANGLE}|${ANGLE}(?: ?[NSEW])?)(?!\S)|[^\s\d]+ \([^()]*\)(?!\S)|\S+`,
   "g",
 );
 
 function splitWords(lineText) {
-  if (!/["°º]/.test(lineText)) return lineText.trim().split(/\s+/);
+  if (!/["°º(]/.test(lineText)) return lineText.trim().split(/\s+/);
   return lineText.match(WORD_PATTERN).map((word) => word.replace(/^"(.*)"$/, "$1"));
 }
 
