@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Portal, useTheme } from "react-native-paper";
+
+import { RADIUS } from "../theme/tokens";
+import { AppIconButton } from "./AppIconButton";
+import { AppText } from "./AppText";
+import { Fill, Row } from "./Row";
+
+/**
+ * A dialog that is visible while mounted. It renders in Paper's portal, outside the navigator, so
+ * its children cannot use navigation hooks or `useLocation`.
+ */
+export function AppDialog({ title, subtitle, onDismiss, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <Fill>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel={t("common.dismiss")}
+            style={styles.wrapper}
+            contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+          >
+            <View role="dialog" aria-label={title} style={styles.body}>
+              <Row style={styles.header}>
+                <Fill>
+                  <AppText variant="titleLarge" role="heading" numberOfLines={3}>
+                    {title}
+                  </AppText>
+                  {subtitle && <AppText isSecondary>{subtitle}</AppText>}
+                </Fill>
+                <AppIconButton icon="close" label={t("common.close")} onPress={onDismiss} />
+              </Row>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            </View>
+          </Modal>
+        </Fill>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { alignItems: "center", padding: 16 },
+  dialog: { width: "100%", maxWidth: 440, maxHeight: "100%", borderRadius: RADIUS.dialog },
+  body: { flexShrink: 1 },
+  header: { paddingLeft: 16, paddingRight: 8, paddingVertical: 10 },
+  content: { gap: 8, paddingHorizontal: 16, paddingBottom: 16 },
+});

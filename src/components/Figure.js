@@ -1,0 +1,20 @@
+import { StyleSheet } from "react-native";
+
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+
+/** A card with one heavy figure under a small uppercase label. It shares a Row equally. */
+export function Figure({ label, value }) {
+  return (
+    <Card accessible style={styles.figure}>
+      <AppText variant="labelSmall" isSecondary>
+        {label}
+      </AppText>
+      <AppText variant="titleLarge">{value}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flex: 1, alignSelf: "stretch", justifyContent: "space-between", gap: 2 },
+});
