@@ -103,8 +103,13 @@ export function parseCoordinatePair(text) {
   );
   if (isSingleValue) return null;
 
-  const positions = Array.from(pairText.matchAll(SEPARATOR_PATTERN), (match) =>
-    parseSplitPair(pairText.slice(0, match.index), pairText.slice(match.index + match[0].length)),
-  ).filter(Boolean);
+  // In "1 40,33 27,19" the commas are decimal marks.
+  const hasDecimalCommas = NUMBERS_ONLY_PATTERN.test(pairText) && /\s/.test(pairText);
+  const positions = Array.from(pairText.matchAll(SEPARATOR_PATTERN))
+    .filter(([separator]) => separator !== "," || !hasDecimalCommas)
+    .map(({ 0: separator, index }) =>
+      parseSplitPair(pairText.slice(0, index), pairText.slice(index + separator.length)),
+    )
+    .filter(Boolean);
   return positions.length === 1 ? positions[0] : null;
 }

@@ -25,6 +25,8 @@ test.each([
   ["names with units between spaces", "name lon (deg) lat (deg)\nA 23.7275 37.9838", {}],
   ["a header of more words than columns", "Point name lat lon\nA 37.9838 23.7275", { title: "A" }],
   ["a note that has no header", "title,lat,lon\nA,37.9838,23.7275,Dry", { note: "Dry" }],
+  ["decimal commas between padded commas", "A, 37,9838, 23,7275", { title: "A" }],
+  ["decimal commas between spaces", "1 37,9838 23,7275", { title: "1" }],
   ["WKT between semicolons", "WKT;name\nPOINT Z (23.7275 37.9838 95);A", { elevationM: 95 }],
   ["carriage returns as line ends", "title,lat,lon\rA,37.9838,23.7275\r", { title: "A" }],
   ["a title that looks like markup", "<b>A</b>,37.9838,23.7275", { title: "<b>A</b>" }],

@@ -12,6 +12,8 @@ test.each([
   ["columns labelled UTM", "UTM_E,UTM_N\n739000,4207000", "UNSUPPORTED_CRS"],
   ["degrees on the EGSA87 datum", "φ (ΕΓΣΑ87);λ (ΕΓΣΑ87)\n37,98;23,72", "UNSUPPORTED_CRS"],
   ["small numbers under unknown names", "product,count,price\nApple,3,1.5", "UNKNOWN_COLUMNS"],
+  ["three numbers of which either two may be degrees", "37.5,23.5,45.5", "UNKNOWN_COLUMNS"],
+  ["a title's number before coarse degrees", "id lat lon z\nBM 10 37.5 23.5", "AMBIGUOUS_NUMBERS"],
   ["an empty latitude", "title,lat,lon\nA,,23.7", "LAT_MISSING"],
   ["a row without coordinates", "title,lat,lon\nA,,", "NO_COORDINATES"],
 ])("skips %s", async (_, text, code) => {

@@ -14,11 +14,24 @@ const STANDARD_LAYOUT_FACTOR = 1.1;
 const MAX_COLUMN_INDEX = 12;
 
 const DIGIT_PATTERN = /\d/;
+const NUMBERS_ONLY_PATTERN = /^[-\d.,\s]+$/;
+const FRACTION_PATTERN = /^\s*-?\d+[.,]\d+\s*$/;
 const ANGLE_NOTATION_PATTERN = /[°º˚]|\d *[NSEW] *$|^ *[NSEW] *\d+[.,]/;
 
 function countDecimals(cell) {
   if (ANGLE_NOTATION_PATTERN.test(cell)) return MAX_DEGREE_WEIGHT;
   return /[.,](\d+)/.exec(cell)?.[1].length ?? 0;
+}
+
+/**
+ * Whether two cells that pass for degrees come from splitting a row at the wrong separator:
+ * "36,8 24,2" leaves "8 24", which reads as 8°24′, and "36, 24," leaves "36,".
+ */
+function areFragments(firstCell, secondCell) {
+  if (!NUMBERS_ONLY_PATTERN.test(firstCell + secondCell)) return false;
+  const [first, second] = [firstCell, secondCell].map((cell) => cell.trim().split(/\s+/));
+  const isIntegerPair = first.length === 2 && !FRACTION_PATTERN.test(first[1]);
+  return first.length !== second.length || isIntegerPair || firstCell.endsWith(",");
 }
 
 /** Returns `{ crs, isXFirst, weight, isPrecise }` when two cells can be a position, or null. */
@@ -35,30 +48,47 @@ export function weighCells(firstCell = "", secondCell = "") {
   if (position.crs === "EGSA87") {
     return { crs: "EGSA87", isXFirst, weight: EGSA87_WEIGHT, isPrecise: true };
   }
+  if (areFragments(firstCell, secondCell)) return null;
   const decimalCount = Math.min(countDecimals(firstCell), countDecimals(secondCell));
   const isPrecise = decimalCount >= MIN_PRECISE_DECIMALS;
   const weight = isPrecise ? Math.min(decimalCount, MAX_DEGREE_WEIGHT) : COARSE_DEGREE_WEIGHT;
   return { crs: "WGS84", isXFirst, weight, isPrecise };
 }
 
+/** Whether degrees of `weight` can follow `leadingCells`, which may hold one integer at most. */
+function canPrecedeDegrees(leadingCells, weight) {
+  const numberCells = leadingCells.filter((cell) => parseDecimal(cell) !== null);
+  if (numberCells.length === 0) return weight >= MIN_PRECISE_DECIMALS;
+  const isOneInteger = numberCells.length === 1 && !FRACTION_PATTERN.test(numberCells[0]);
+  return isOneInteger && weight > MIN_PRECISE_DECIMALS;
+}
+
+/** In "37.5,23.5,45.5" the first number may be a title, or the last an elevation. */
+function isUndecidedTriple(cells) {
+  return (
+    FRACTION_PATTERN.test(cells[0]) &&
+    [0, 1].every(
+      (index) => weighCells(cells[index], cells[index + 1])?.weight <= MIN_PRECISE_DECIMALS,
+    )
+  );
+}
+
 /**
  * Weighs the cells at `index` and `index + 1` of a row without a header. Almost any two small
- * numbers are valid degrees, so degrees count only after at most one number, and coarse degrees
- * only after at most a title.
+ * numbers are valid degrees, so the cells before them must make sense too.
  */
 function weighCandidate(cells, index) {
   const match = weighCells(cells[index], cells[index + 1]);
   if (!match) return null;
-  if (match.crs === "WGS84" && index > 1) {
-    const numberCount = cells.slice(0, index).filter((cell) => parseDecimal(cell) !== null).length;
-    if (!match.isPrecise || numberCount > 1) return null;
-  }
+  const needsContext = match.crs === "WGS84" && index > 1;
+  if (needsContext && !canPrecedeDegrees(cells.slice(0, index), match.weight)) return null;
   const factor = index === 1 && !match.isPrecise ? STANDARD_LAYOUT_FACTOR : 1;
   return { ...match, weight: match.weight * factor };
 }
 
 /** Returns `{ index, score, matches }` of the likeliest adjacent coordinate columns, or null. */
 export function findCoordinateColumns(cellRows) {
+  if (cellRows.filter(isUndecidedTriple).length >= cellRows.length / 2) return null;
   const cellCount = Math.max(0, ...cellRows.map((cells) => cells.length));
   let best = null;
   for (let index = 0; index <= Math.min(cellCount - 2, MAX_COLUMN_INDEX); index += 1) {

@@ -15,13 +15,18 @@ import {
 import { parsePositionCell } from "./positionCell";
 import { splitRows } from "./splitRows";
 
-/** In order of preference: a comma or space is often part of a cell, and a tab almost never. */
-const SEPARATORS = ["\t", ";", ",", " "];
+/**
+ * In order of preference: a comma or space is often part of a cell, and a tab almost never. The
+ * padded forms win for `Well, 37,98, 23,72` and `"Well"; "37.98"; "23.72"`.
+ */
+const SEPARATORS = ["\t", ";", "; ", ",", ", ", " "];
 const SAMPLE_LENGTH = 32 * 1024;
 const SAMPLE_ROW_COUNT = 40;
 const MAX_COLUMN_COUNT = 256;
 /** A header that names the coordinates outweighs any evidence from values alone. */
 const NAMED_HEADER_FACTOR = 100;
+/** Even without a valid row, such a header outweighs coarse degrees under another separator. */
+const NAMED_HEADER_ROW_SCORE = 1.5;
 
 function readSampleRows(sampleText, separator) {
   const sampleRows = [];
@@ -52,7 +57,8 @@ function findCandidate(sampleText, separator) {
   // A title row such as "North fence, east side" looks like a header, but no positions are under
   // its names. Only EGSA87 values are distinctive enough to overrule it.
   if (namedLayout && !adjacentLayout?.isGrid) {
-    return { ...namedLayout, separator, rows, score: namedLayout.score * NAMED_HEADER_FACTOR + 1 };
+    const score = namedLayout.score * NAMED_HEADER_FACTOR + rows.length * NAMED_HEADER_ROW_SCORE;
+    return { ...namedLayout, separator, rows, score };
   }
   const isConclusive = adjacentLayout?.score >= 2 * rows.length;
   const positionLayout = isConclusive ? null : findPositionLayout(rows);
@@ -146,6 +152,7 @@ export async function detectLayout(text, { overrides, scheduler }) {
   const sampleText = text.slice(0, SAMPLE_LENGTH);
   let best = null;
   for (const separator of SEPARATORS) {
+    if (best && !sampleText.includes(separator)) continue;
     const candidate = findCandidate(sampleText, separator);
     if (!best || candidate.score > best.score) best = candidate;
     await scheduler.yieldIfDue();

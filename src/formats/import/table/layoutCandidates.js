@@ -17,8 +17,9 @@ const MAX_POSITION_COLUMN_COUNT = 30;
 const POSITION_SAMPLE_ROW_COUNT = 10;
 const POSITION_CELL_WEIGHT = 3;
 
-function selectBest(candidates) {
-  return candidates.reduce((best, next) => (next.score > (best?.score ?? -1) ? next : best), null);
+/** Returns the first of `candidates` with the highest value of `key`, or null. */
+function selectBest(candidates, key) {
+  return candidates.reduce((best, next) => (next[key] > (best?.[key] ?? -1) ? next : best), null);
 }
 
 export function isMajority(items, predicate) {
@@ -46,7 +47,8 @@ function scoreNamedPair({ xIndex, yIndex }, header, rows, separator) {
   return {
     header,
     coordinateRoles: { [xIndex]: isSwapped ? "y" : "x", [yIndex]: isSwapped ? "x" : "y" },
-    score: matches.reduce((sum, match) => sum + Math.min(match.weight, 1), 0),
+    score: matches.reduce((sum, match) => sum + match.weight, 0),
+    positionCount: matches.filter((match) => match.weight >= 1).length,
     alignmentIndex,
   };
 }
@@ -62,7 +64,7 @@ export function findNamedLayout(rows, separator) {
   const candidatesByRow = rows.map((header) =>
     findHeaderPairs(header.cells).flatMap((pair) => scoreNamedPair(pair, header, rows, separator)),
   );
-  return selectBest(candidatesByRow.reverse().flat());
+  return selectBest(candidatesByRow.reverse().flat(), "positionCount");
 }
 
 /** Whether `cells` hold no number, and a different name in each column of `indexes`. */
@@ -70,7 +72,7 @@ function canBeHeader(cells, indexes) {
   const names = indexes.map((index) => cells[index] ?? "");
   return (
     new Set(names).size === names.length &&
-    names.every((name) => /^\s*[^\s\d-]/.test(name)) &&
+    names.every((name) => /^\s*[^\s\d"-]/.test(name)) &&
     cells.every((cell) => parseDecimal(cell) === null && !MEASUREMENT_PATTERN.test(cell))
   );
 }
@@ -123,10 +125,11 @@ export function findAdjacentLayout(rows, separator) {
   };
 }
 
-/** Two bare integers are not enough: "3/4" and "12, 14" occur in notes and addresses. */
+/** Integer degrees are not enough: "3/4" and "12, 14" occur in notes and addresses. */
 function isPositionCell(cell = "") {
   if (isWktCell(cell)) return true;
-  return /\d[.,]\d|[°º]|\d{6}|\d \d{3}/.test(cell) && parsePositionCell(cell).points !== undefined;
+  const point = /\d/.test(cell) && parsePositionCell(cell).points?.[0];
+  return Boolean(point) && (point.crs === "EGSA87" || ![point.x, point.y].some(Number.isInteger));
 }
 
 /** Finds a column whose cells each hold a whole position. */
@@ -140,5 +143,5 @@ export function findPositionLayout(rows) {
     const score = (POSITION_CELL_WEIGHT * dataRows.length * rows.length) / sampleRows.length;
     candidates.push({ header, coordinateRoles: { [index]: "position" }, score });
   }
-  return selectBest(candidates);
+  return selectBest(candidates, "score");
 }

@@ -73,5 +73,9 @@ export async function readTable(text, context) {
     rows.forEach(readRow);
     await scheduler.yieldIfDue(Math.min(1, offset / text.length));
   }
-  return { format: "text", crs, table: { separator, hasHeader: header !== null, columns } };
+  return {
+    format: "text",
+    crs,
+    table: { separator: separator[0], hasHeader: header !== null, columns },
+  };
 }

@@ -17,15 +17,17 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
   const roles = columns.map((column) => column.role);
   const findIndexes = (role) => roles.flatMap((other, index) => (other === role ? [index] : []));
   const [xIndex, yIndex, positionIndex] = ["x", "y", "position"].map((role) => roles.indexOf(role));
+  const firstAxisIndex = Math.min(xIndex, yIndex);
+  const lastAxisIndex = Math.max(xIndex, yIndex);
   // Without a header, the columns come from the first rows, and elevations may start only later.
-  if (!header && crs === "EGSA87" && roles.length === Math.max(xIndex, yIndex) + 1) {
+  if (!header && crs === "EGSA87" && roles.length === lastAxisIndex + 1) {
     roles.push("elevation");
   }
   const elevationIndex = roles.indexOf("elevation");
   const titleIndexes = findIndexes("title");
   const noteIndexes = findIndexes("note");
   const hasAxisColumns = xIndex !== -1 && yIndex !== -1;
-  const hasAdjacentAxes = Math.abs(xIndex - yIndex) === 1;
+  const hasAdjacentAxes = lastAxisIndex === firstAxisIndex + 1;
   const keepsExtraCells = roles[roles.length - 1] !== "ignored";
   const textSeparator = separator === "\t" ? " " : separator;
 
@@ -41,22 +43,22 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
    * Whether an integer coordinate may be only a part of one: decimal commas in a comma-separated
    * row, degrees and minutes in separate cells, or a number that spilled from the title.
    */
-  function hasAmbiguousNumbers(cells, x, y) {
-    const isXInteger = INTEGER_PATTERN.test(x);
-    const isYInteger = INTEGER_PATTERN.test(y);
-    if (crs === "EGSA87" ? !(isXInteger && Math.min(x, y) < 10_000) : !isXInteger && !isYInteger) {
-      return false;
-    }
-    const nextIndex = Math.max(xIndex, yIndex) + 1;
-    if (!isNumberCell(cells[nextIndex])) return false;
+  function hasAmbiguousNumbers(cells) {
+    const firstCell = cells[firstAxisIndex];
+    if (!INTEGER_PATTERN.test(firstCell) || !isNumberCell(cells[lastAxisIndex + 1])) return false;
+    if (crs === "EGSA87") return separator === "," && /^\d{1,3}$/.test(cells[firstAxisIndex + 1]);
     if (!hasAdjacentAxes) {
-      return isXInteger && isYInteger && isNumberCell(cells[Math.min(xIndex, yIndex) + 1]);
+      return INTEGER_PATTERN.test(cells[lastAxisIndex]) && isNumberCell(cells[firstAxisIndex + 1]);
     }
     if (header && separator !== "," && separator !== " ") return false;
     if (header && cells.slice(roles.length).some((cell) => cell.trim())) return true;
-    const isNextInteger = INTEGER_PATTERN.test(cells[nextIndex]);
-    const isNextNote = (roles[nextIndex] ?? "note") === "note";
-    return isNextNote && (!isNextInteger || isNumberCell(cells[nextIndex + 1]));
+    const [nextCell, secondNextCell] = cells.slice(lastAxisIndex + 1);
+    const hasFraction = [cells[lastAxisIndex], nextCell].some(
+      (cell) => !INTEGER_PATTERN.test(cell),
+    );
+    if (separator === " " && hasFraction) return true;
+    const isNextNote = (roles[lastAxisIndex + 1] ?? "note") === "note";
+    return isNextNote && (!INTEGER_PATTERN.test(nextCell) || isNumberCell(secondNextCell));
   }
 
   function addPoint(line, cells, x, y, positionElevationM) {
@@ -92,8 +94,8 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
     const y = cells[yIndex] ?? "";
     if (x.trim() === "" && y.trim() === "") {
       collector.skip(line, "NO_COORDINATES");
-    } else if (hasAmbiguousNumbers(cells, x, y)) {
-      const numberCells = cells.slice(Math.min(xIndex, yIndex));
+    } else if (hasAmbiguousNumbers(cells)) {
+      const numberCells = cells.slice(firstAxisIndex);
       collector.skip(line, "AMBIGUOUS_NUMBERS", numberCells.join(separator));
     } else if (!hasAdjacentAxes && /^[EW][NS]$/.test(cells[xIndex + 1] + cells[yIndex + 1])) {
       // GPS loggers write each hemisphere in the column after its value.

@@ -22,22 +22,12 @@ function findChunkEnd(text, offset) {
   return lineEndOffset === -1 ? text.length : lineEndOffset + 1;
 }
 
-/** In `"Well", "37.98"`, a CSV parser leaves the quotes on the cell that starts with a space. */
-function removePaddedQuotes(cells) {
-  return cells.map((cell) => cell.replace(/^ +"([^"]*)" *$/, "$1"));
-}
-
 /** Returns the cells of each record of `chunk` before the first one with a quoting error. */
 function splitRecords(chunk, separator) {
   const recordText = chunk.endsWith("\n") ? chunk.slice(0, -1) : chunk;
   if (separator === " ") return { records: recordText.split("\n").map(splitWords) };
   const { data, errors } = Papa.parse(`${recordText}\n`, { delimiter: separator, newline: "\n" });
-  const records = data.slice(0, errors[0]?.row ?? -1);
-  const hasPaddedQuotes = chunk.includes(`${separator} "`);
-  return {
-    records: hasPaddedQuotes ? records.map(removePaddedQuotes) : records,
-    errorCode: errors[0]?.code,
-  };
+  return { records: data.slice(0, errors[0]?.row ?? -1), errorCode: errors[0]?.code };
 }
 
 /** A line such as `"Big" rock,…` is split with its quotes as ordinary characters. */
