@@ -61,7 +61,7 @@ export function averageFixes(fixes) {
   const departureDistanceM = Math.max(MIN_DEPARTURE_DISTANCE_M, 2 * medianAccuracyM);
 
   return {
-    position: applyLocalOffset(fixes[0], mean),
+    ...applyLocalOffset(fixes[0], mean),
     accuracyM: Math.max(scatterM, medianAccuracyM),
     scatterM,
     sampleCount: inliers.length,

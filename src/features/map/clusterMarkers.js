@@ -1,0 +1,107 @@
+import Supercluster from "supercluster";
+
+import { convertToRadians, normalizeSignedAngle } from "../../geodesy/angles";
+
+/** Pins, titles and clusters. With the other overlays, the map holds at most 200 views. */
+export const MAX_MARKER_VIEWS = 140;
+const MAX_UNCLUSTERED_MARKERS = 100;
+const TILE_SIZE_DP = 256;
+const CLUSTER_RADIUS_DP = 64;
+const MAX_ZOOM = 22;
+const WORLD_BOX = [-180, -90, 180, 90];
+const TITLE_SPACING_DP = { x: 56, y: 28 };
+
+/**
+ * Returns the zoom level and the bounds to draw. The bounds snap outwards to half tiles, so a small
+ * camera move, such as following the user, gives the same window.
+ */
+export function computeClusterWindow({ region, width }) {
+  const exactZoom = Math.log2((360 * width) / (TILE_SIZE_DP * region.lonDelta));
+  const zoom = Math.max(0, Math.min(MAX_ZOOM, Math.round(exactZoom)));
+  const stepDeg = 180 / 2 ** zoom;
+  const snapDown = (valueDeg) => Math.floor(valueDeg / stepDeg - 0.25) * stepDeg;
+  const snapUp = (valueDeg) => Math.ceil(valueDeg / stepDeg + 0.25) * stepDeg;
+  return {
+    zoom,
+    south: snapDown(region.lat - region.latDelta / 2),
+    north: snapUp(region.lat + region.latDelta / 2),
+    west: snapDown(region.lon - region.lonDelta / 2),
+    east: snapUp(region.lon + region.lonDelta / 2),
+  };
+}
+
+function filterByWindow(markers, { south, north, west, east }) {
+  const spanDeg = east - west;
+  // Adding 720 keeps the remainder positive for a window across ±180°.
+  return markers.filter(
+    ({ lat, lon }) => lat >= south && lat <= north && (lon - west + 720) % 360 <= spanDeg,
+  );
+}
+
+/** Builds the one zoom level that is visible, and a coarser one if that needs too many views. */
+function buildClusters(markers, zoom) {
+  const index = new Supercluster({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: CLUSTER_RADIUS_DP,
+    extent: TILE_SIZE_DP,
+  });
+  index.load(
+    markers.map((marker) => ({
+      properties: marker,
+      geometry: { coordinates: [marker.lon, marker.lat] },
+    })),
+  );
+  const features = index.getClusters(WORLD_BOX, zoom);
+  if (features.length > MAX_MARKER_VIEWS) return buildClusters(markers, zoom - 1);
+
+  const singleMarkers = new Set();
+  const clusters = [];
+  for (const { properties, geometry } of features) {
+    if (!properties.cluster) {
+      singleMarkers.add(properties);
+      continue;
+    }
+    const [lon, lat] = geometry.coordinates;
+    clusters.push({
+      key: `${properties.point_count}@${lat},${lon}`,
+      position: { lat, lon },
+      markerCount: properties.point_count,
+      getMarkers: () =>
+        index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties),
+    });
+  }
+  // The native map misplaces children that change order, so both lists have a stable one.
+  return {
+    pins: markers.filter((marker) => singleMarkers.has(marker)),
+    clusters: clusters.sort((first, second) => (first.key < second.key ? -1 : 1)),
+  };
+}
+
+/** Returns the first `maxCount` pins whose titles do not overlap at `zoom`. */
+function selectTitledPins(pins, zoom, maxCount) {
+  const lonPerDp = 360 / (TILE_SIZE_DP * 2 ** zoom);
+  const titledPins = [];
+  for (const pin of pins) {
+    if (titledPins.length === maxCount) break;
+    const latPerDp = lonPerDp * Math.cos(convertToRadians(pin.lat));
+    const hasOverlap = titledPins.some(
+      (other) =>
+        Math.abs(other.lat - pin.lat) < TITLE_SPACING_DP.y * latPerDp &&
+        Math.abs(normalizeSignedAngle(other.lon - pin.lon)) < TITLE_SPACING_DP.x * lonPerDp,
+    );
+    if (!hasOverlap) titledPins.push(pin);
+  }
+  return titledPins;
+}
+
+/** Returns `{ pins, titledPins, clusters }` for a window of `computeClusterWindow`. */
+export function clusterMarkers(markers, clusterWindow) {
+  const visibleMarkers = filterByWindow(markers, clusterWindow);
+  const { pins, clusters } =
+    visibleMarkers.length <= MAX_UNCLUSTERED_MARKERS
+      ? { pins: visibleMarkers, clusters: [] }
+      : buildClusters(visibleMarkers, clusterWindow.zoom);
+  const maxTitleCount = MAX_MARKER_VIEWS - pins.length - clusters.length;
+  return { pins, clusters, titledPins: selectTitledPins(pins, clusterWindow.zoom, maxTitleCount) };
+}
