@@ -155,6 +155,7 @@ export async function detectLayout(text, { overrides, scheduler }) {
     if (best && !sampleText.includes(separator)) continue;
     const candidate = findCandidate(sampleText, separator);
     if (!best || candidate.score > best.score) best = candidate;
+    if (best.isCertain) break;
     await scheduler.yieldIfDue();
   }
   return describeLayout(best, overrides);

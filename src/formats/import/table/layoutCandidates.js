@@ -1,6 +1,6 @@
 // Three ways to find the coordinates in sample rows. Each returns null, or
-// `{ header, coordinateRoles, score, isGrid?, alignmentIndex? }`, where `header` is a row or null
-// and `coordinateRoles` maps column indexes to "x", "y" or "position".
+// `{ header, coordinateRoles, score, isCertain?, isGrid?, alignmentIndex? }`, where `header` is a
+// row or null and `coordinateRoles` maps column indexes to "x", "y" or "position".
 import { parseDecimal } from "../../parseNumbers";
 import { findAttributeFields, findCoordinateFields, identifyCoordinateField } from "../fieldNames";
 import {
@@ -39,6 +39,7 @@ function scoreNamedPair({ xIndex, yIndex }, header, rows, separator) {
     .map(({ cells }) => (isAligned ? alignWords(cells, alignmentIndex) : cells))
     .map((cells) => weighCells(cells[yIndex], cells[xIndex]))
     .filter(Boolean);
+  const preciseCount = matches.filter((match) => match.isPrecise).length;
   // Some lists call the northing X. The ranges do not overlap, so the values decide.
   const isSwapped = isMajority(
     matches,
@@ -48,6 +49,7 @@ function scoreNamedPair({ xIndex, yIndex }, header, rows, separator) {
     header,
     coordinateRoles: { [xIndex]: isSwapped ? "y" : "x", [yIndex]: isSwapped ? "x" : "y" },
     score: matches.reduce((sum, match) => sum + match.weight, 0),
+    isCertain: dataRows.length > 0 && preciseCount === dataRows.length,
     positionCount: matches.filter((match) => match.weight >= 1).length,
     alignmentIndex,
   };
