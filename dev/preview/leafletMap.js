@@ -9,7 +9,7 @@ import { Circle, LeafletContext, Marker, Pin, Polygon, Polyline } from "./leafle
 
 const LONG_PRESS_DELAY_MS = 500;
 const SNAPSHOT_DELAY_MS = 1200;
-const BACKDROP_COLORS = { light: "#e9eee4", dark: "#1f2a37", hybrid: "#2f3d2f" };
+const BACKDROP_COLORS = { light: "#e9eee4", dark: "#2f3a40", hybrid: "#2f3d2f" };
 
 function convertToBounds({ lat, lon, latDelta, lonDelta }) {
   return [

@@ -44,6 +44,7 @@ async function captureState(session, variantName, t, [stateName, [scenario, runS
     const driver = createDriver(page, t);
     await driver.wait(900);
     await runSteps?.(driver);
+    await page.mouse.move(0, 0);
     await driver.wait(600);
     if (errors.length > 0 && !scenario.includes("renderError"))
       throw new Error(errors[0].split("\n")[0]);

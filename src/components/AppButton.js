@@ -21,6 +21,7 @@ export function AppButton({
   label,
   icon,
   kind = "filled",
+  isLabelHidden = false,
   isDisabled = false,
   isBusy = false,
   onPress,
@@ -41,9 +42,11 @@ export function AppButton({
       <View style={styles.content}>
         {isBusy && <ActivityIndicator size={18} color={color} />}
         {!isBusy && icon && <Icon source={icon} size={20} color={color} />}
-        <AppText variant="labelLarge" color={color} style={styles.label}>
-          {label}
-        </AppText>
+        {!isLabelHidden && (
+          <AppText variant="labelLarge" color={color} style={styles.label}>
+            {label}
+          </AppText>
+        )}
       </View>
     </TouchableRipple>
   );

@@ -6,7 +6,7 @@ import { Card } from "./Card";
 /** A card with one heavy figure under a small uppercase label. It shares a Row equally. */
 export function Figure({ label, value }) {
   return (
-    <Card accessible style={styles.figure}>
+    <Card accessible aria-label={`${label} ${value}`} style={styles.figure}>
       <AppText variant="labelSmall" isSecondary>
         {label}
       </AppText>

@@ -6,14 +6,19 @@ import { FLOATING_SHADOW, MIN_TARGET_SIZE, RADIUS } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { Row } from "./Row";
 
-/** A tinted message. `actions` is a list of `{ label, onPress }`, wrapped below a long message. */
+/** A tinted message. `actions` is a list of `{ label, onPress }`; several go below the message. */
 export function Notice({ tone = "warning", icon, message, actions = [], isFloating }) {
   const { color, backgroundColor } = getToneColors(useTheme().colors, tone);
   return (
     <View
       role="alert"
       aria-live="polite"
-      style={[styles.notice, { backgroundColor }, isFloating && styles.floating]}
+      style={[
+        styles.notice,
+        { backgroundColor },
+        actions.length > 1 && styles.wrapping,
+        isFloating && styles.floating,
+      ]}
     >
       <Row style={styles.message}>
         <Icon source={icon} size={20} color={color} />
@@ -35,15 +40,16 @@ export function Notice({ tone = "warning", icon, message, actions = [], isFloati
 const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
-    flexWrap: "wrap",
+
     justifyContent: "flex-end",
     columnGap: 16,
     paddingHorizontal: 12,
     borderRadius: RADIUS.control,
   },
+  wrapping: { flexWrap: "wrap" },
   floating: { boxShadow: FLOATING_SHADOW },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   text: { flexShrink: 1 },
-  action: { minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
+  action: { maxWidth: "60%", minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -38,7 +38,10 @@ export function OptionCard({ isSelected, isDisabled = false, isBusy, onPress, ..
       onPress={() => onPress()}
       style={[
         styles.card,
-        { borderColor: isSelected ? colors.primary : colors.outlineVariant },
+        {
+          backgroundColor: colors.surface,
+          borderColor: isSelected ? colors.primary : colors.outlineVariant,
+        },
         isDisabled && !isBusy && styles.disabled,
       ]}
     >

@@ -60,7 +60,11 @@ export function RingPlot({ size, minRadiusM, label, renderContent }) {
           allowFontScaling={false}
           style={[
             styles.ringLabel,
-            { top: size / 2 + radiusM * dpPerMeter - 8, backgroundColor: colors.background },
+            {
+              top: size / 2 - radiusM * dpPerMeter * Math.SQRT1_2 - 8,
+              left: size / 2 + radiusM * dpPerMeter * Math.SQRT1_2 - 16,
+              backgroundColor: colors.background,
+            },
           ]}
         >
           {formatLength(radiusM, units, 0)}
@@ -75,5 +79,5 @@ const styles = StyleSheet.create({
   plot: { alignSelf: "center", alignItems: "center", overflow: "hidden" },
   circle: { position: "absolute", left: "50%", top: "50%" },
   ring: { borderWidth: 1 },
-  ringLabel: { position: "absolute", paddingHorizontal: 4, letterSpacing: 0 },
+  ringLabel: { position: "absolute", paddingHorizontal: 2, letterSpacing: 0 },
 });

@@ -9,13 +9,15 @@ import { AppText } from "./AppText";
 import { Fill, Row } from "./Row";
 
 /** The padding and maximum width of a screen's scrolling content. */
-export const CONTENT_STYLE = {
-  width: "100%",
-  maxWidth: MAX_CONTENT_WIDTH,
-  alignSelf: "center",
-  gap: 12,
-  padding: 16,
-};
+export const { content: CONTENT_STYLE } = StyleSheet.create({
+  content: {
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    gap: 12,
+    padding: 16,
+  },
+});
 
 /** An opaque screen that keeps its content above the keyboard. */
 export function Screen({ children }) {
@@ -102,7 +104,8 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     minHeight: 56,
     alignSelf: "center",
-    paddingHorizontal: 4,
+    paddingLeft: 4,
+    paddingRight: 8,
   },
   scrollContent: { flexGrow: 1 },
   footerBar: { borderTopWidth: 1 },

@@ -21,10 +21,17 @@ const SOURCE_ICONS = { gps: "satellite-variant", network: "access-point-network"
 const COMPASS_TONES = { unreliable: "error", low: "warning" };
 
 function Badge({ icon, text, label = text, tone = "neutral", isFlashing }) {
-  const { color, backgroundColor } = getToneColors(useTheme().colors, tone);
+  const { colors } = useTheme();
+  const { color, backgroundColor } = getToneColors(colors, tone);
+  const borderColor = tone === "neutral" ? colors.outlineVariant : backgroundColor;
   const iconElement = icon && <Icon source={icon} size={16} color={color} />;
   return (
-    <Row gap={4} accessible aria-label={label} style={[styles.badge, { backgroundColor }]}>
+    <Row
+      gap={4}
+      accessible
+      aria-label={label}
+      style={[styles.badge, { backgroundColor, borderColor }]}
+    >
       {isFlashing ? <Flashing testID="flashing-source-icon">{iconElement}</Flashing> : iconElement}
       <AppText variant="labelMedium" color={color} maxFontSizeMultiplier={1.3} style={styles.text}>
         {text}
@@ -80,6 +87,6 @@ export function CompassBadge() {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 8, paddingVertical: 4, borderRadius: RADIUS.pill },
+  badge: { paddingHorizontal: 7, paddingVertical: 3, borderWidth: 1, borderRadius: RADIUS.pill },
   text: { fontSize: 12 },
 });

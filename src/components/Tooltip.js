@@ -28,7 +28,9 @@ export function Tooltip({ text, placement = "left", style, children }) {
   if (!text) return <View style={style}>{children}</View>;
   return (
     <Pressable accessible={false} onPress={showTooltip} style={style}>
-      <View style={styles.control}>{children}</View>
+      {children}
+      {/* Covers the control, which would otherwise swallow the tap. */}
+      <View style={StyleSheet.absoluteFill} />
       {isVisible && (
         <View style={[styles.anchor, styles[placement]]}>
           <View style={[styles.bubble, { backgroundColor: colors.inverseSurface }]}>
@@ -43,7 +45,6 @@ export function Tooltip({ text, placement = "left", style, children }) {
 }
 
 const styles = StyleSheet.create({
-  control: { flexGrow: 1, pointerEvents: "none" },
   anchor: { position: "absolute", width: 200, pointerEvents: "none" },
   left: { right: "100%", top: 4, marginRight: 12, alignItems: "flex-end" },
   topStart: { bottom: "100%", left: 0, marginBottom: 8, alignItems: "flex-start" },

@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
 import { Platform } from "react-native";
 
 import { EditorScreen } from "../features/editor/EditorScreen";
 import { ImportScreen } from "../features/import/ImportScreen";
-import { ImportSourceProvider } from "../features/import/ImportSourceContext";
+import { ImportSourceProvider, useImportSource } from "../features/import/ImportSourceContext";
 import { IntroScreen } from "../features/onboarding/IntroScreen";
 import { StakeoutScreen } from "../features/stakeout/StakeoutScreen";
 import { useSetting } from "../hooks/useSettings";
@@ -19,22 +21,32 @@ const MODAL_OPTIONS = {
   gestureEnabled: false,
 };
 
+function MainNavigator() {
+  const navigation = useNavigation();
+  const { source } = useImportSource();
+
+  useEffect(() => {
+    if (source) navigation.navigate("Import", undefined, { pop: true });
+  }, [navigation, source]);
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Stakeout" component={StakeoutScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+/** A file that arrives during the intro waits in the provider until the navigator exists. */
 export function RootNavigator() {
   const hasCompletedIntro = useSetting("hasCompletedIntro");
   return (
     <ImportSourceProvider>
-      {hasCompletedIntro ? (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Group screenOptions={MODAL_OPTIONS}>
-            <Stack.Screen name="Editor" component={EditorScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="Stakeout" component={StakeoutScreen} />
-          </Stack.Group>
-        </Stack.Navigator>
-      ) : (
-        <IntroScreen />
-      )}
+      {hasCompletedIntro ? <MainNavigator /> : <IntroScreen />}
     </ImportSourceProvider>
   );
 }

@@ -1,11 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useEffect } from "react";
+
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Icon, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useImportSource } from "../features/import/ImportSourceContext";
 import { MapScreen } from "../features/map/MapScreen";
 import { MarkersScreen } from "../features/markers/MarkersScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
@@ -23,15 +21,10 @@ function createTabOptions(title, icon) {
   };
 }
 
-export function TabNavigator({ navigation }) {
+export function TabNavigator() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { source } = useImportSource();
-
-  useEffect(() => {
-    if (source) navigation.navigate("Import", undefined, { pop: true });
-  }, [navigation, source]);
 
   return (
     <Tab.Navigator
@@ -41,7 +34,7 @@ export function TabNavigator({ navigation }) {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: { ...fonts.labelSmall, letterSpacing: 0 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
     >
@@ -63,7 +56,3 @@ export function TabNavigator({ navigation }) {
     </Tab.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { fontSize: 12, lineHeight: 16, fontWeight: "700" },
-});

@@ -146,7 +146,11 @@ export function AveragingView({ onApply, onClose }) {
         </AppText>
       </ScrollContent>
       <FooterBar>
-        <AppButton label={t("editor.usePosition")} isDisabled={!average} onPress={() => onApply(average)} />
+        <AppButton
+          label={t("editor.usePosition")}
+          isDisabled={!average}
+          onPress={() => onApply(average)}
+        />
       </FooterBar>
     </>
   );

@@ -65,7 +65,7 @@ export function convertFormValues(values) {
 /** Switching the coordinate system alone is not a change. */
 export function hasUnsavedChanges(values, initialValues) {
   const isPositionUnchanged = initialValues.basePosition
-    ? values.basePosition === initialValues.basePosition && isBasePositionShown(values)
+    ? JSON.stringify(resolvePosition(values)) === JSON.stringify(initialValues.basePosition)
     : values.first === "" && values.second === "";
   return (
     !isPositionUnchanged ||

@@ -8,7 +8,9 @@ import { useLocation } from "../../context/LocationContext";
 import { selectHasFix, selectIsLocationOff } from "../../context/locationSelectors";
 import { FLOATING_SHADOW, RADIUS } from "../../theme/tokens";
 
-export function AddHereButton() {
+export const ADD_BUTTON_SIZE = 56;
+
+export function AddHereButton({ isCompact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasFix = useLocation(selectHasFix);
@@ -20,6 +22,7 @@ export function AddHereButton() {
       <AppButton
         icon="map-marker-plus"
         label={t("map.addHere")}
+        isLabelHidden={isCompact}
         isDisabled={!hasFix}
         onPress={() => navigation.navigate("Editor", { isAtUserPosition: true })}
         style={styles.button}
@@ -29,6 +32,6 @@ export function AddHereButton() {
 }
 
 const styles = StyleSheet.create({
-  slot: { alignSelf: "flex-end", borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
-  button: { minHeight: 56, paddingHorizontal: 20, borderRadius: RADIUS.card },
+  slot: { borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
+  button: { minHeight: ADD_BUTTON_SIZE, paddingHorizontal: 20, borderRadius: RADIUS.card },
 });

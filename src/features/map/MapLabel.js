@@ -3,7 +3,8 @@ import { StyleSheet, Text, View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { MAP_COLORS, RADIUS } from "../../theme/tokens";
 
-const LABEL_HEIGHT = 22;
+const LABEL_HEIGHT = 20;
+const GAP_BELOW_POSITION = 6;
 const CHARACTER_WIDTH = 8.5;
 const HORIZONTAL_PADDING = 7;
 const MAX_LABEL_WIDTH = 132;
@@ -14,8 +15,10 @@ export function MapLabel({
   text,
   color = MAP_COLORS.ink,
   backgroundColor = MAP_COLORS.casing,
+  isBelow = false,
   ...markerProps
 }) {
+  const height = LABEL_HEIGHT + (isBelow ? GAP_BELOW_POSITION : 0);
   const { Marker } = useServices().map;
   const width = Math.min(
     MAX_LABEL_WIDTH,
@@ -26,11 +29,12 @@ export function MapLabel({
       key={text}
       position={position}
       width={width}
-      height={LABEL_HEIGHT}
+      height={height}
+      anchorY={isBelow ? 0 : 0.5}
       accessibilityLabel={text}
       {...markerProps}
     >
-      <View style={[styles.frame, { width }]}>
+      <View style={[styles.frame, { width, height }]}>
         <View style={[styles.pill, { backgroundColor }]}>
           <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, { color }]}>
             {text}
@@ -42,7 +46,7 @@ export function MapLabel({
 }
 
 const styles = StyleSheet.create({
-  frame: { height: LABEL_HEIGHT, alignItems: "center", justifyContent: "center" },
+  frame: { alignItems: "center", justifyContent: "flex-end" },
   pill: { maxWidth: "100%", paddingHorizontal: HORIZONTAL_PADDING, borderRadius: RADIUS.pill },
-  text: { fontSize: 12, lineHeight: 19, fontWeight: "700" },
+  text: { fontSize: 12, lineHeight: LABEL_HEIGHT, fontWeight: "700" },
 });

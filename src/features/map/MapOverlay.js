@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MeasureCard } from "../measure/MeasureCard";
-import { AddHereButton } from "./AddHereButton";
+import { ADD_BUTTON_SIZE, AddHereButton } from "./AddHereButton";
 import { InfoPanel } from "./InfoPanel";
 import { MapBanners } from "./MapBanners";
 import { MapToolbar, TOOLBAR_LENGTH } from "./MapToolbar";
@@ -12,6 +12,7 @@ import { SpeedWarning } from "./SpeedWarning";
 
 /** Keeps the map's attribution, in its bottom corners, uncovered. */
 const ATTRIBUTION_HEIGHT = 32;
+const GAP = 8;
 const MIN_HEIGHT_FOR_BANNERS_WITH_CARD = 700;
 
 /** Everything that floats over the map: panel and banners, toolbar, and one bottom element. */
@@ -20,23 +21,24 @@ export function MapOverlay({ mapRef, measurement, selectedMarker }) {
   const { height } = useWindowDimensions();
   const [freeHeight, setFreeHeight] = useState(Infinity);
   const hasCard = Boolean(measurement || selectedMarker);
-  // On a short screen the toolbar lies flat, and gives way to a card.
-  const isShort = freeHeight < TOOLBAR_LENGTH;
+  // Where the toolbar does not fit, it gives way to a card, or lies flat beside the add button.
+  const isShort = freeHeight < TOOLBAR_LENGTH + (hasCard ? 0 : ADD_BUTTON_SIZE + GAP);
 
   return (
-    <View style={[styles.overlay, { paddingTop: top + 8 }]}>
+    <View style={[styles.overlay, { paddingTop: top + GAP }]}>
       <View style={styles.column}>
         <InfoPanel />
         <SpeedWarning />
         {!(hasCard && height < MIN_HEIGHT_FOR_BANNERS_WITH_CARD) && <MapBanners />}
       </View>
       <View
-        style={styles.freeArea}
+        style={[styles.freeArea, isShort && styles.shortFreeArea]}
         onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
       >
         {!(isShort && hasCard) && <MapToolbar mapRef={mapRef} isHorizontal={isShort} />}
+        {!hasCard && <AddHereButton isCompact={isShort} />}
       </View>
-      {hasCard ? (
+      {hasCard && (
         <View style={[styles.column, styles.cardColumn]}>
           {measurement ? (
             <MeasureCard measurement={measurement} />
@@ -44,8 +46,6 @@ export function MapOverlay({ mapRef, measurement, selectedMarker }) {
             <MarkerCallout key={selectedMarker.id} marker={selectedMarker} />
           )}
         </View>
-      ) : (
-        <AddHereButton />
       )}
     </View>
   );
@@ -54,12 +54,18 @@ export function MapOverlay({ mapRef, measurement, selectedMarker }) {
 const styles = StyleSheet.create({
   overlay: {
     ...StyleSheet.absoluteFill,
-    gap: 8,
+    gap: GAP,
     paddingHorizontal: 10,
     paddingBottom: ATTRIBUTION_HEIGHT,
     pointerEvents: "box-none",
   },
-  column: { width: "100%", maxWidth: 480, gap: 8, pointerEvents: "box-none" },
+  column: { width: "100%", maxWidth: 480, gap: GAP, pointerEvents: "box-none" },
   cardColumn: { flexShrink: 1 },
-  freeArea: { flex: 1, alignItems: "flex-end", pointerEvents: "box-none" },
+  freeArea: {
+    flex: 1,
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
+  },
+  shortFreeArea: { flexDirection: "row" },
 });

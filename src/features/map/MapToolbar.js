@@ -67,11 +67,11 @@ export function MapToolbar({ mapRef, isHorizontal }) {
 
   return (
     <Card isFloating role="toolbar" style={[styles.toolbar, isHorizontal && styles.horizontal]}>
-      {buttons.map(({ disabledReason, ...buttonProps }) => (
+      {buttons.map(({ disabledReason, ...buttonProps }, index) => (
         <Tooltip
           key={buttonProps.label}
           text={disabledReason}
-          placement={isHorizontal ? "topEnd" : "left"}
+          placement={isHorizontal ? (index < 2 ? "topStart" : "topEnd") : "left"}
         >
           <AppIconButton isDisabled={Boolean(disabledReason)} {...buttonProps} />
         </Tooltip>

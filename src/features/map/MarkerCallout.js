@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, TouchableRipple, useTheme } from "react-native-paper";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -52,6 +52,7 @@ function listDetails(t, { foundAt, accuracyM, sampleCount, elevationM, groupName
 export function MarkerCallout({ marker }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const copyCoordinates = useCopyCoordinates();
@@ -85,7 +86,7 @@ export function MarkerCallout({ marker }) {
         <DistanceReadout marker={marker} />
       </Row>
       {(marker.note !== "" || details.length > 0) && (
-        <ScrollView persistentScrollbar style={styles.description}>
+        <ScrollView persistentScrollbar style={[styles.description, { maxHeight: height / 9 }]}>
           {details.length > 0 && (
             <AppText variant="labelMedium" isSecondary>
               {details.join(" · ")}
@@ -133,7 +134,7 @@ const styles = StyleSheet.create({
   identity: { minHeight: MIN_TARGET_SIZE },
   coordinates: { flexShrink: 1 },
   distance: { alignItems: "flex-end" },
-  description: { flexGrow: 0, maxHeight: 88 },
+  description: { flexGrow: 0 },
   nextButton: { marginVertical: -8 },
   action: { flexGrow: 1, flexShrink: 1 },
 });

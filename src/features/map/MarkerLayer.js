@@ -28,7 +28,7 @@ const MarkerTitle = memo(function MarkerTitle({ marker, onPress }) {
     <MapLabel
       position={marker}
       text={marker.foundAt ? `✓ ${marker.title}` : marker.title}
-      anchorY={0}
+      isBelow
       zIndex={Z_INDEX.label}
       accessibilityLabel={undefined}
       onPress={() => onPress?.(marker)}

@@ -25,6 +25,7 @@ function GroupNameForm({ isRenaming, initialName, onSubmit }) {
         autoFocus={isRenaming || groupNames.length === 0}
       />
       <AppButton
+        kind={groupName ? "filled" : "tonal"}
         label={isRenaming ? t("common.save") : moveLabel}
         isDisabled={isRenaming && (!groupName || isTaken)}
         onPress={() => onSubmit(groupName)}

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -74,6 +74,14 @@ export const MarkerListItem = memo(function MarkerListItem({ marker, isSelected,
   const coordinates = formatCoordinates(marker, useSetting("displayCrs")).text;
   const isSelecting = isSelected !== undefined;
   const { title, foundAt } = marker;
+  const hasSwipedRef = useRef(false);
+
+  function handlePress() {
+    // The release that ends a swipe is not a tap.
+    if (hasSwipedRef.current) return;
+    if (isSelecting) actions.toggle(marker);
+    else actions.edit(marker);
+  }
 
   return (
     <View style={[CONTENT_STYLE, styles.item]}>
@@ -82,6 +90,7 @@ export const MarkerListItem = memo(function MarkerListItem({ marker, isSelected,
         key={marker.id}
         enabled={!isSelecting}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => (hasSwipedRef.current = true)}
         renderRightActions={() => (
           <DeleteAction marker={marker} onPress={() => actions.delete(marker)} />
         )}
@@ -92,7 +101,8 @@ export const MarkerListItem = memo(function MarkerListItem({ marker, isSelected,
             aria-label={isSelecting ? title : t("markers.editMarker", { title })}
             accessibilityHint={foundAt ? `${t("markers.found")}. ${coordinates}` : coordinates}
             aria-checked={isSelected}
-            onPress={() => (isSelecting ? actions.toggle(marker) : actions.edit(marker))}
+            onPressIn={() => (hasSwipedRef.current = false)}
+            onPress={handlePress}
             onLongPress={() => actions.toggle(marker)}
             style={styles.main}
           >

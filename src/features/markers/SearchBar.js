@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 8,
     fontSize: 16,
+    outlineStyle: "solid",
     outlineWidth: 0,
   },
 });

@@ -35,7 +35,13 @@ function describeDistance(t, [from, to], { units, crs }) {
 }
 
 function describeArea(t, vertices, { units, crs }) {
-  if (isSelfIntersecting(vertices)) return { hint: t("measure.selfIntersecting"), isError: true };
+  if (isSelfIntersecting(vertices)) {
+    return {
+      hint: t("measure.selfIntersecting"),
+      details: [t("measure.selfIntersectingHint")],
+      isError: true,
+    };
+  }
 
   const isGrid = crs === "EGSA87";
   const areaM2 = isGrid ? computeGridArea(vertices) : computeEllipsoidArea(vertices);
@@ -56,7 +62,7 @@ function describeArea(t, vertices, { units, crs }) {
   };
 }
 
-/** Returns `{ label?, figure, details }` for a complete measurement, else `{ hint, isError? }`. */
+/** Returns `{ label?, figure, details }` for a complete measurement, else one with a `hint`. */
 export function describeMeasurement(t, mode, points, { units, displayCrs }) {
   const options = { units, crs: resolveCrs(displayCrs, points) };
   if (mode === "area") {

@@ -8,6 +8,7 @@ import { Rotating } from "../../components/Rotating";
 import { useLocation } from "../../context/LocationContext";
 import { selectDirectionDeg } from "../../context/locationSelectors";
 
+const BEZEL_WIDTH = 36;
 const TICK_ANGLES_DEG = Array.from({ length: 36 }, (_, index) => index * 10);
 const CARDINAL_POINTS = { 0: "N", 90: "E", 180: "S", 270: "W" };
 
@@ -57,7 +58,7 @@ export function CompassDial({ size, bearingDeg }) {
         <Icon source="crosshairs-question" size={size * 0.3} color={colors.outline} />
       ) : (
         <Rotating testID="stakeout-arrow" angleDeg={bearingDeg - directionDeg}>
-          <Icon source="navigation" size={size * 0.62} color={colors.primary} />
+          <Icon source="navigation" size={(size - 2 * BEZEL_WIDTH) * 0.84} color={colors.primary} />
         </Rotating>
       )}
     </View>

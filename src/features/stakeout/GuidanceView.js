@@ -43,18 +43,24 @@ function TurnHint({ bearingDeg }) {
 function OffsetFigures({ offset: { northM, eastM }, isGrid }) {
   const { t } = useTranslation();
   const units = useSetting("units");
-  const suffix = isGrid ? ` · ${t("stakeout.grid")}` : "";
   return (
-    <Row>
-      <Figure
-        label={(northM >= 0 ? t("stakeout.goNorth") : t("stakeout.goSouth")) + suffix}
-        value={formatFineDistance(Math.abs(northM), units)}
-      />
-      <Figure
-        label={(eastM >= 0 ? t("stakeout.goEast") : t("stakeout.goWest")) + suffix}
-        value={formatFineDistance(Math.abs(eastM), units)}
-      />
-    </Row>
+    <>
+      <Row>
+        <Figure
+          label={northM >= 0 ? t("stakeout.goNorth") : t("stakeout.goSouth")}
+          value={formatFineDistance(Math.abs(northM), units)}
+        />
+        <Figure
+          label={eastM >= 0 ? t("stakeout.goEast") : t("stakeout.goWest")}
+          value={formatFineDistance(Math.abs(eastM), units)}
+        />
+      </Row>
+      {isGrid && (
+        <AppText variant="bodySmall" isSecondary style={styles.caption}>
+          {t("stakeout.gridOffsets")}
+        </AppText>
+      )}
+    </>
   );
 }
 
@@ -129,5 +135,6 @@ export function GuidanceView({ target }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", gap: 6 },
+  caption: { marginTop: -6, textAlign: "center" },
   centeredText: { textAlign: "center" },
 });

@@ -8,8 +8,8 @@ import { Rotating } from "../../components/Rotating";
 import { useLocation } from "../../context/LocationContext";
 import { selectDirectionDeg } from "../../context/locationSelectors";
 
-/** The scale stays fixed over the last metres, where the fixes scatter most. */
-const MIN_RADIUS_M = 12;
+/** The scale is fixed within a phase, so that the scatter of the fixes does not change it. */
+const MIN_RADIUS_M = { near: 12, arrived: 5 };
 
 /** The near view: the target at the centre and the user to scale, turned with the phone. */
 export function NearPlot({ size, guidance }) {
@@ -41,8 +41,8 @@ export function NearPlot({ size, guidance }) {
             style={[styles.user, { backgroundColor: colors.primary, borderColor: colors.surface }]}
           />
         </Rotating>
-        <PlotCircle size={32}>
-          <Icon source="crosshairs-gps" size={32} color={targetColor} />
+        <PlotCircle size={24}>
+          <Icon source="crosshairs-gps" size={24} color={targetColor} />
         </PlotCircle>
       </>
     );
@@ -51,7 +51,7 @@ export function NearPlot({ size, guidance }) {
   return (
     <RingPlot
       size={size}
-      minRadiusM={Math.max(MIN_RADIUS_M, distanceM, accuracyM)}
+      minRadiusM={Math.max(MIN_RADIUS_M[phase], distanceM, accuracyM)}
       label={t("stakeout.plot")}
       renderContent={renderPositions}
     />

@@ -24,7 +24,7 @@ export default {
   },
   ad: {
     tag: "Διαφ.",
-    text: "Το Orosimo είναι δωρεάν, με διαφημίσεις",
+    text: "Δωρεάν, με διαφημίσεις εδώ",
   },
   intro: {
     title: "Orosimo",

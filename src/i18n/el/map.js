@@ -22,12 +22,12 @@ export default {
   },
   sensors: {
     noFix: "Χωρίς στίγμα",
-    staleFix: "Παλιό στίγμα",
+    staleFix: "Παλιό",
     source: {
       gps: "GPS",
       network: "Δίκτυο",
     },
-    satellites: "Δορυφόροι {{value}}",
+    satellites: "Δορυφ. {{value}}",
     compassAccuracy: "Ακρίβεια πυξίδας: {{level}}",
     compassLevel: {
       unreliable: "Αναξιόπιστη",
@@ -84,8 +84,8 @@ export default {
     secondPointHint: "Πατήστε το δεύτερο σημείο",
     areaHint_one: "Πατήστε τουλάχιστον {{count}} ακόμη κορυφή",
     areaHint_other: "Πατήστε τουλάχιστον {{count}} κορυφές, με τη σειρά",
-    selfIntersecting:
-      "Το περίγραμμα τέμνει τον εαυτό του. Αναιρέστε και πάρτε τις κορυφές με τη σειρά.",
+    selfIntersecting: "Οι πλευρές τέμνονται",
+    selfIntersectingHint: "Αναιρέστε και πάρτε τις κορυφές με τη σειρά.",
     bearing: "Αζιμούθιο {{bearing}} από τον αληθή βορρά",
     gridDistance: "Απόσταση στο ΕΓΣΑ87 {{distance}}",
     gridArea: "ΕΜΒΑΔΟΝ ΣΤΟ ΕΓΣΑ87",
@@ -114,7 +114,7 @@ export default {
     goSouth: "ΝΟΤΙΑ",
     goEast: "ΑΝΑΤΟΛΙΚΑ",
     goWest: "ΔΥΤΙΚΑ",
-    grid: "ΕΓΣΑ",
+    gridOffsets: "Αποστάσεις κατά τους άξονες του ΕΓΣΑ87",
     arrived: "Εντός ακρίβειας GPS, {{accuracy}}",
     arrivedHint: "Το τηλέφωνο δεν μπορεί να σας φέρει πιο κοντά. Αναζητήστε το σημείο γύρω σας.",
     paused: "Η καθοδήγηση σταμάτησε",
