@@ -3,6 +3,7 @@ import { parseText } from "./support";
 test.each([
   ["decimal commas between commas", "title,lat,lon\nA,37,98,23,72", "AMBIGUOUS_NUMBERS"],
   ["decimal commas without a header", "A,37,98,23,72", "AMBIGUOUS_NUMBERS"],
+  ["one decimal comma between commas", "Well,39,7,23", "AMBIGUOUS_NUMBERS"],
   ["decimal commas in metres", "title,E,N\nK,475884,31,4203728,04", "AMBIGUOUS_NUMBERS"],
   ["a number that spilled from the title", "title,lat,lon\nA,2,37.9,23.7", "AMBIGUOUS_NUMBERS"],
   ["degrees, minutes and seconds as words", "K 37 59 01.50 23 43 39.20 95.50", "AMBIGUOUS_NUMBERS"],

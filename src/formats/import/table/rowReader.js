@@ -57,6 +57,8 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
       (cell) => !INTEGER_PATTERN.test(cell),
     );
     if (separator === " " && hasFraction) return true;
+    // "Well,39,7,23" is more likely 39.7, 23 than whole degrees with the note "23".
+    if (separator === "," && !header && !hasFraction) return true;
     const isNextNote = (roles[lastAxisIndex + 1] ?? "note") === "note";
     return isNextNote && (!INTEGER_PATTERN.test(nextCell) || isNumberCell(secondNextCell));
   }
