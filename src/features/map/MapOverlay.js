@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSetting } from "../../hooks/useSettings";
 import { MeasureCard } from "../measure/MeasureCard";
 import { ADD_BUTTON_SIZE, AddHereButton } from "./AddHereButton";
 import { InfoPanel } from "./InfoPanel";
@@ -16,7 +18,9 @@ const GAP = 8;
 const MIN_HEIGHT_FOR_BANNERS_WITH_CARD = 700;
 
 /** Everything that floats over the map: panel and banners, toolbar, and one bottom element. */
-export function MapOverlay({ mapRef, measurement, selectedMarker }) {
+export function MapOverlay({ takeSnapshot, measurement, selectedMarker }) {
+  const { colors } = useTheme();
+  const isHybrid = useSetting("mapType") === "hybrid";
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [freeHeight, setFreeHeight] = useState(Infinity);
@@ -26,6 +30,9 @@ export function MapOverlay({ mapRef, measurement, selectedMarker }) {
 
   return (
     <View style={[styles.overlay, { paddingTop: top + GAP }]}>
+      {isHybrid && (
+        <View style={[styles.statusBarScrim, { height: top, backgroundColor: colors.surface }]} />
+      )}
       <View style={styles.column}>
         <InfoPanel />
         <SpeedWarning />
@@ -35,7 +42,7 @@ export function MapOverlay({ mapRef, measurement, selectedMarker }) {
         style={[styles.freeArea, isShort && styles.shortFreeArea]}
         onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
       >
-        {!(isShort && hasCard) && <MapToolbar mapRef={mapRef} isHorizontal={isShort} />}
+        {!(isShort && hasCard) && <MapToolbar takeSnapshot={takeSnapshot} isHorizontal={isShort} />}
         {!hasCard && <AddHereButton isCompact={isShort} />}
       </View>
       {hasCard && (
@@ -59,6 +66,8 @@ const styles = StyleSheet.create({
     paddingBottom: ATTRIBUTION_HEIGHT,
     pointerEvents: "box-none",
   },
+  // Keeps the status bar legible over satellite imagery.
+  statusBarScrim: { position: "absolute", top: 0, left: 0, right: 0, opacity: 0.7 },
   column: { width: "100%", maxWidth: 480, gap: GAP, pointerEvents: "box-none" },
   cardColumn: { flexShrink: 1 },
   freeArea: {

@@ -34,7 +34,10 @@ export function MapScreen() {
   const measurement = useSelector((state) => state.map.measurement);
   const selectedMarker = useSelectedMarker();
   const mapRef = useRef(null);
-  const { initialRegion, viewport, setRegion, handleLayout } = useMapCamera(mapRef, markers);
+  const { initialRegion, viewport, setRegion, takeSnapshot, handleLayout } = useMapCamera(
+    mapRef,
+    markers,
+  );
   // Two significant digits: a pan changes the scale slightly, which must not redraw the overlays.
   const metersPerDp = Number(computeMetersPerDp(viewport).toPrecision(2));
   const presses = useMapPresses(metersPerDp);
@@ -75,7 +78,11 @@ export function MapScreen() {
             {measurement && <MeasureLayer measurement={measurement} />}
           </map.MapView>
         )}
-        <MapOverlay mapRef={mapRef} measurement={measurement} selectedMarker={selectedMarker} />
+        <MapOverlay
+          takeSnapshot={takeSnapshot}
+          measurement={measurement}
+          selectedMarker={selectedMarker}
+        />
       </Fill>
       <AdBanner />
     </Fill>

@@ -16,7 +16,7 @@ import { useShareLocation } from "./useShareLocation";
 const PADDING = 3;
 export const TOOLBAR_LENGTH = 4 * MIN_TARGET_SIZE + 5 * PADDING + 2;
 
-export function MapToolbar({ mapRef, isHorizontal }) {
+export function MapToolbar({ takeSnapshot, isHorizontal }) {
   const { t } = useTranslation();
   const { map } = useServices();
   const dispatch = useDispatch();
@@ -25,7 +25,7 @@ export function MapToolbar({ mapRef, isHorizontal }) {
   const isHybrid = useSetting("mapType") === "hybrid";
   const isMeasuring = useSelector((state) => state.map.measurement !== null);
   const isLocationOff = useLocation(selectIsLocationOff);
-  const { isSharing, shareLocation } = useShareLocation(mapRef);
+  const { isSharing, shareLocation } = useShareLocation(takeSnapshot);
   const locationReason = isLocationOff ? t("map.needsLocation") : undefined;
   const mapReason = map.isAvailable ? undefined : t("map.needsMap");
 

@@ -38,7 +38,8 @@ const MarkerTitle = memo(function MarkerTitle({ marker, onPress }) {
 
 const ClusterBubble = memo(function ClusterBubble({ cluster, onPress }) {
   const { t } = useTranslation();
-  const { position, markerCount } = cluster;
+  const { position, markers } = cluster;
+  const markerCount = markers.length;
   return (
     <MapDot
       position={position}
@@ -46,7 +47,7 @@ const ClusterBubble = memo(function ClusterBubble({ cluster, onPress }) {
       color={MAP_COLORS.pin}
       zIndex={Z_INDEX.pin}
       accessibilityLabel={t("markers.count", { count: markerCount })}
-      onPress={() => onPress?.(cluster.getMarkers())}
+      onPress={() => onPress?.(markers)}
     >
       <Text allowFontScaling={false} style={styles.count}>
         {markerCount}

@@ -3,11 +3,12 @@ import Supercluster from "supercluster";
 import { convertToRadians, normalizeSignedAngle } from "../../geodesy/angles";
 
 /** Pins, titles and clusters. With the other overlays, the map holds at most 200 views. */
-export const MAX_MARKER_VIEWS = 140;
+const MAX_MARKER_VIEWS = 140;
 const MAX_UNCLUSTERED_MARKERS = 100;
 const TILE_SIZE_DP = 256;
 const CLUSTER_RADIUS_DP = 64;
-const MAX_ZOOM = 22;
+const CELL_SIZE_DP = 24;
+const MAX_ZOOM = 21;
 const WORLD_BOX = [-180, -90, 180, 90];
 const TITLE_SPACING_DP = { x: 56, y: 28 };
 
@@ -30,6 +31,10 @@ export function computeClusterWindow({ region, width }) {
   };
 }
 
+function computeLonPerDp(zoom) {
+  return 360 / (TILE_SIZE_DP * 2 ** zoom);
+}
+
 function filterByWindow(markers, { south, north, west, east }) {
   const spanDeg = east - west;
   // Adding 720 keeps the remainder positive for a window across ±180°.
@@ -38,7 +43,22 @@ function filterByWindow(markers, { south, north, west, east }) {
   );
 }
 
-/** Builds the one zoom level that is visible, and a coarser one if that needs too many views. */
+/** Returns the markers of each occupied grid cell, so that the index holds few points. */
+function groupByCell(markers, zoom) {
+  const cellSizeDeg = CELL_SIZE_DP * computeLonPerDp(zoom);
+  const columnCount = Math.ceil(360 / cellSizeDeg) + 1;
+  const cells = new Map();
+  markers.forEach((marker) => {
+    const row = Math.floor(marker.lat / cellSizeDeg);
+    const key = row * columnCount + Math.floor(marker.lon / cellSizeDeg);
+    const cell = cells.get(key);
+    if (cell) cell.push(marker);
+    else cells.set(key, [marker]);
+  });
+  return [...cells.values()];
+}
+
+/** Builds the one zoom level that is visible, or a coarser one if that needs too many views. */
 function buildClusters(markers, zoom) {
   const index = new Supercluster({
     minZoom: zoom,
@@ -47,40 +67,31 @@ function buildClusters(markers, zoom) {
     extent: TILE_SIZE_DP,
   });
   index.load(
-    markers.map((marker) => ({
-      properties: marker,
-      geometry: { coordinates: [marker.lon, marker.lat] },
+    groupByCell(markers, zoom).map((cell) => ({
+      type: "Feature",
+      properties: { cell },
+      geometry: { type: "Point", coordinates: [cell[0].lon, cell[0].lat] },
     })),
   );
   const features = index.getClusters(WORLD_BOX, zoom);
   if (features.length > MAX_MARKER_VIEWS) return buildClusters(markers, zoom - 1);
 
-  const singleMarkers = new Set();
-  const clusters = [];
-  for (const { properties, geometry } of features) {
-    if (!properties.cluster) {
-      singleMarkers.add(properties);
-      continue;
-    }
-    const [lon, lat] = geometry.coordinates;
-    clusters.push({
-      key: `${properties.point_count}@${lat},${lon}`,
-      position: { lat, lon },
-      markerCount: properties.point_count,
-      getMarkers: () =>
-        index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties),
-    });
-  }
-  // The native map misplaces children that change order, so both lists have a stable one.
+  const groups = features.map((feature) => {
+    const { cluster, cluster_id: clusterId } = feature.properties;
+    const leaves = cluster ? index.getLeaves(clusterId, Infinity) : [feature];
+    const members = [].concat(...leaves.map((leaf) => leaf.properties.cell));
+    const [lon, lat] = feature.geometry.coordinates;
+    return { key: `${lat},${lon}:${members.length}`, position: { lat, lon }, markers: members };
+  });
   return {
-    pins: markers.filter((marker) => singleMarkers.has(marker)),
-    clusters: clusters.sort((first, second) => (first.key < second.key ? -1 : 1)),
+    pins: groups.filter((group) => group.markers.length === 1).map((group) => group.markers[0]),
+    clusters: groups.filter((group) => group.markers.length > 1),
   };
 }
 
 /** Returns the first `maxCount` pins whose titles do not overlap at `zoom`. */
 function selectTitledPins(pins, zoom, maxCount) {
-  const lonPerDp = 360 / (TILE_SIZE_DP * 2 ** zoom);
+  const lonPerDp = computeLonPerDp(zoom);
   const titledPins = [];
   for (const pin of pins) {
     if (titledPins.length === maxCount) break;
@@ -102,6 +113,9 @@ export function clusterMarkers(markers, clusterWindow) {
     visibleMarkers.length <= MAX_UNCLUSTERED_MARKERS
       ? { pins: visibleMarkers, clusters: [] }
       : buildClusters(visibleMarkers, clusterWindow.zoom);
+  // The native map misplaces children that change order, so both lists have a fixed one.
+  pins.sort((first, second) => (first.id < second.id ? -1 : 1));
+  clusters.sort((first, second) => (first.key < second.key ? -1 : 1));
   const maxTitleCount = MAX_MARKER_VIEWS - pins.length - clusters.length;
   return { pins, clusters, titledPins: selectTitledPins(pins, clusterWindow.zoom, maxTitleCount) };
 }

@@ -17,6 +17,7 @@ import {
 
 /** Centring on a position keeps the zoom unless the map is wider than this. */
 const MAX_KEPT_SPAN_M = 1000;
+const SNAPSHOT_SPAN_M = 250;
 /** The part of the map that the panel, the toolbar and a bottom card leave uncovered. */
 const UNCOVERED_AREA = { widthFraction: 0.6, heightFraction: 0.32 };
 
@@ -71,9 +72,18 @@ export function useMapCamera(mapRef, markers) {
     return locationStore.subscribe(followFix);
   }, [isFocused, isLocked, locationStore, mapRef]);
 
+  /** Resolves to the URI of an image centred on `position`, or to undefined when that fails. */
+  async function takeSnapshot(position) {
+    const imageUri = await mapRef.current
+      ?.takeSnapshot(createRegion(position, SNAPSHOT_SPAN_M))
+      .catch(() => undefined);
+    mapRef.current?.showRegion(region);
+    return imageUri;
+  }
+
   function handleLayout({ nativeEvent: { layout } }) {
     if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
   }
 
-  return { initialRegion, viewport: { region, ...size }, setRegion, handleLayout };
+  return { initialRegion, viewport: { region, ...size }, setRegion, takeSnapshot, handleLayout };
 }

@@ -8,9 +8,6 @@ import { useToast } from "../../context/ToastContext";
 import { useSetting } from "../../hooks/useSettings";
 import { formatCoordinates } from "../../i18n/formatCoordinates";
 import { formatAccuracy } from "../../i18n/formatQuantities";
-import { createRegion } from "./viewport";
-
-const SNAPSHOT_SPAN_M = 250;
 
 function buildLocationMessage(t, fix, { displayCrs, units }) {
   const geographic = formatCoordinates(fix, "WGS84");
@@ -31,7 +28,7 @@ function buildLocationMessage(t, fix, { displayCrs, units }) {
   ].join("\n");
 }
 
-export function useShareLocation(mapRef) {
+export function useShareLocation(takeSnapshot) {
   const { t } = useTranslation();
   const { share } = useServices();
   const { showToast } = useToast();
@@ -48,9 +45,7 @@ export function useShareLocation(mapRef) {
     }
     setIsSharing(true);
     // Without a snapshot, the text alone is shared.
-    const imageUri = await mapRef.current
-      ?.takeSnapshot(createRegion(fix, SNAPSHOT_SPAN_M))
-      .catch(() => undefined);
+    const imageUri = await takeSnapshot(fix);
     const message = buildLocationMessage(t, fix, { displayCrs, units });
     await share
       .shareMessage({ subject: t("share.subject"), message, imageUri })
