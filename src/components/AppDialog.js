@@ -1,5 +1,6 @@
+import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal, useTheme } from "react-native-paper";
 
 import { RADIUS } from "../theme/tokens";
@@ -14,6 +15,10 @@ import { Fill, Row } from "./Row";
 export function AppDialog({ title, subtitle, onDismiss, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+
+  // A keyboard that is already open would cover the dialog.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>

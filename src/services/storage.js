@@ -6,7 +6,6 @@ function createStore(id) {
   return {
     getString: (key) => mmkv.getString(key),
     set: (key, text) => mmkv.set(key, text),
-    remove: (key) => mmkv.remove(key),
   };
 }
 

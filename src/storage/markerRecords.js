@@ -1,9 +1,13 @@
 import { isInAxisRange } from "../formats/limits";
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** Starts every serialized record. JSON escapes quotes, so it cannot occur inside a string. */
 const RECORD_PREFIX = '{"id":';
+
+/** A record is flat, so it ends at the first closing brace outside a string. */
+const RECORD_REST_PATTERN = /^(?:"(?:[^"\\]|\\.)*"|[^"}])*\}/;
+const VERSION_PATTERN = /^\{"schemaVersion":(\d+)/;
 
 function isOptional(value, type) {
   return value === undefined || typeof value === type;
@@ -43,7 +47,7 @@ function extractCompleteRecords(text) {
   return text
     .split(RECORD_PREFIX)
     .slice(1)
-    .map((fragment) => parseJson(RECORD_PREFIX + fragment.replace(/(,|\]\}?)$/, "")));
+    .map((fragment) => parseJson(RECORD_PREFIX + (RECORD_REST_PATTERN.exec(fragment)?.[0] ?? "")));
 }
 
 export function serializeMarkerRecords(markers) {
@@ -60,8 +64,8 @@ export function parseMarkerRecords(text) {
   const hasRecords = Array.isArray(value?.markers);
   const records = hasRecords ? value.markers : extractCompleteRecords(text);
   const markers = records.filter(isValidMarker);
-  if (value?.schemaVersion > SCHEMA_VERSION) return { status: "newer", markers };
-  const isIntact =
-    hasRecords && value.schemaVersion === SCHEMA_VERSION && markers.length === records.length;
+  const version = value?.schemaVersion ?? Number(VERSION_PATTERN.exec(text)?.[1]);
+  if (version > SCHEMA_VERSION) return { status: "newer", markers };
+  const isIntact = hasRecords && version === SCHEMA_VERSION && markers.length === records.length;
   return { status: isIntact ? "intact" : "corrupt", markers };
 }

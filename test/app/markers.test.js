@@ -120,6 +120,12 @@ describe("a group", () => {
     expect(readWrittenFile(app).text.match(/^(K\d|Well)/gm)).toEqual(["K1", "K2", "K3"]);
   });
 
+  test("does not limit the header's export", async () => {
+    const app = await openList();
+    await pressControl("Parcel", "Export", "CSV");
+    expect(readWrittenFile(app).text.match(/^(K\d|Well)/gm)).toEqual(["K1", "K2", "K3", "Well"]);
+  });
+
   test("is deleted with its markers", async () => {
     await runGroupAction("Delete group");
     expect(listRowTitles()).toEqual(["Well"]);

@@ -56,10 +56,10 @@ export function MarkersScreen({ navigation, route }) {
     setIsChoosingImport(true);
   }
 
-  function exportGroup() {
-    const scopeName = groupFilter === "" ? t("groups.none") : groupFilter;
-    if (groupMarkers.length === 0) showToast(t("export.empty"));
-    else setExportScope({ markers: groupMarkers, scopeName });
+  /** Ignores the filters: a user who exports as a backup must get every marker. */
+  function exportAll() {
+    if (markers.length === 0) showToast(t("export.empty"));
+    else setExportScope({ markers });
   }
 
   return (
@@ -67,7 +67,7 @@ export function MarkersScreen({ navigation, route }) {
       {isSelecting ? (
         <SelectionHeader selection={selection} listedMarkers={listedMarkers} />
       ) : (
-        <ListHeader markerCount={markers.length} onImport={startImport} onExport={exportGroup} />
+        <ListHeader markerCount={markers.length} onImport={startImport} onExport={exportAll} />
       )}
       <View style={[CONTENT_STYLE, styles.controls]}>
         <StorageNotice />
@@ -78,7 +78,7 @@ export function MarkersScreen({ navigation, route }) {
               groupFilter={groupFilter}
               groupMarkers={groupMarkers}
               onChangeFilter={(filter) => navigation.setParams({ groupFilter: filter })}
-              onExport={exportGroup}
+              onExport={() => setExportScope({ markers: groupMarkers, scopeName: groupFilter })}
             />
           </>
         )}
