@@ -6,18 +6,14 @@ import { MAX_STORED_MARKERS } from "../formats/limits";
 import { formatGroupedNumber } from "../i18n/formatQuantities";
 import { deleteMarkers, restoreMarkers } from "../redux/markerThunks";
 
-export function describeWriteError(t, errorCode) {
+function describeWriteError(t, errorCode) {
   if (errorCode === "STORAGE_FULL") {
     return t("storage.full", { limit: formatGroupedNumber(MAX_STORED_MARKERS) });
   }
   return errorCode === "STORAGE_READ_ONLY" ? t("storage.readOnly") : t("storage.writeFailed");
 }
 
-export function useMarkerActions() {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { showToast } = useToast();
-
+function createMarkerActions(t, dispatch, showToast) {
   /** Dispatches a marker thunk. Returns `{ result }`, or `{ errorMessage }` when it throws. */
   function attemptWrite(thunk) {
     try {
@@ -55,4 +51,11 @@ export function useMarkerActions() {
   }
 
   return { attemptWrite, writeMarkers, offerUndo, deleteWithUndo };
+}
+
+export function useMarkerActions() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { showToast } = useToast();
+  return createMarkerActions(t, dispatch, showToast);
 }

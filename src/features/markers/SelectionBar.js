@@ -47,7 +47,7 @@ export function SelectionBar({ selection: { selectedMarkers, endSelection }, onE
       icon: "trash-can-outline",
       label: t("common.delete"),
       onPress: deleteSelection,
-      color: colors.error,
+      isDestructive: true,
     },
   ];
 
@@ -57,7 +57,7 @@ export function SelectionBar({ selection: { selectedMarkers, endSelection }, onE
       role="toolbar"
       style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
     >
-      {actions.map(({ icon, label, onPress, color = colors.primary }) => (
+      {actions.map(({ icon, label, onPress, isDestructive }) => (
         <TouchableRipple
           key={icon}
           role="button"
@@ -67,10 +67,10 @@ export function SelectionBar({ selection: { selectedMarkers, endSelection }, onE
           style={[styles.action, isEmpty && styles.disabled]}
         >
           <View style={styles.actionContent}>
-            <Icon source={icon} size={24} color={color} />
+            <Icon source={icon} size={24} color={isDestructive ? colors.error : colors.primary} />
             <AppText
               variant="labelMedium"
-              color={color}
+              color={isDestructive ? colors.error : colors.primary}
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
             >

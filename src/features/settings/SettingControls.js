@@ -112,6 +112,6 @@ const styles = StyleSheet.create({
   label: { flexGrow: 1, minWidth: 100 },
   choices: { flexGrow: 100, minWidth: 200 },
   rings: { rowGap: 0, columnGap: 6 },
-  ring: { flexGrow: 1, minWidth: "23%" },
+  ring: { flexGrow: 1, minWidth: "23%", maxWidth: "50%" },
   speed: { minWidth: 64, textAlign: "center" },
 });

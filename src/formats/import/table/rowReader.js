@@ -29,6 +29,8 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
   const hasAxisColumns = xIndex !== -1 && yIndex !== -1;
   const hasAdjacentAxes = lastAxisIndex === firstAxisIndex + 1;
   const keepsExtraCells = roles[roles.length - 1] !== "ignored";
+  const mayHaveDecimalCommas =
+    separator === "," && !header && !columns[firstAxisIndex]?.sample.includes(".");
   const textSeparator = separator === "\t" ? " " : separator;
 
   function joinCells(textCells, joiner) {
@@ -58,7 +60,7 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
     );
     if (separator === " " && hasFraction) return true;
     // "Well,39,7,23" is more likely 39.7, 23 than whole degrees with the note "23".
-    if (separator === "," && !header && !hasFraction) return true;
+    if (mayHaveDecimalCommas && !hasFraction) return true;
     const isNextNote = (roles[lastAxisIndex + 1] ?? "note") === "note";
     return isNextNote && (!INTEGER_PATTERN.test(nextCell) || isNumberCell(secondNextCell));
   }
