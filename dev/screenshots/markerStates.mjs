@@ -30,6 +30,7 @@ async function swipeRow(driver) {
   const y = box.y + box.height / 2;
   await driver.page.mouse.move(box.x + 150, y);
   await driver.page.mouse.down();
+  await driver.wait(150);
   await driver.page.mouse.move(box.x + 10, y, { steps: 8 });
   await driver.page.mouse.up();
 }

@@ -7,7 +7,13 @@ import { Card } from "./Card";
 export function Figure({ label, value }) {
   return (
     <Card accessible aria-label={`${label} ${value}`} style={styles.figure}>
-      <AppText variant="labelSmall" isSecondary>
+      <AppText
+        variant="labelSmall"
+        isSecondary
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {label}
       </AppText>
       <AppText variant="titleLarge">{value}</AppText>
@@ -16,5 +22,12 @@ export function Figure({ label, value }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flex: 1, alignSelf: "stretch", justifyContent: "space-between", gap: 2 },
+  figure: {
+    flex: 1,
+    alignSelf: "stretch",
+    justifyContent: "space-between",
+    gap: 2,
+    paddingHorizontal: 10,
+  },
+  label: { letterSpacing: 0.2 },
 });

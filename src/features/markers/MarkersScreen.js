@@ -105,6 +105,7 @@ export function MarkersScreen({ navigation, route }) {
                 <AppButton label={t("markers.showAll")} onPress={() => setQuery("")} />
               </EmptyState>
             )}
+            <View style={styles.addButtonClearance} />
           </ScrollContent>
         )}
         {!isSelecting && <AddButton onPress={() => navigation.navigate("Editor")} />}
@@ -124,5 +125,6 @@ export function MarkersScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   controls: { gap: 4, paddingTop: 12, paddingBottom: 0 },
   addButton: { position: "absolute", right: 16, bottom: 16 },
+  addButtonClearance: { height: 44 },
   aboveToast: { bottom: 84 },
 });

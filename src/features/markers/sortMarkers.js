@@ -8,23 +8,32 @@ function createTitleKey(title) {
   return foldText(title).replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"));
 }
 
-/** Computes each key once. `direction` is 1 or -1; equal keys keep their order. */
-function sortByKey(markers, getKey, direction) {
-  const keys = markers.map(getKey);
-  return keys
-    .map((_, index) => index)
-    .sort((first, second) => {
-      if (keys[first] === keys[second]) return first - second;
-      return keys[first] < keys[second] ? -direction : direction;
-    })
-    .map((index) => markers[index]);
+function sortNumbers(numbers) {
+  return Array.from(Float64Array.from(numbers).sort());
+}
+
+/** Sorts the distinct keys natively, which is faster than a comparator. Ties keep their order. */
+function sortByKey(markers, getKey, sortKeys) {
+  const markersByKey = new Map();
+  markers.forEach((marker) => {
+    const key = getKey(marker);
+    const ties = markersByKey.get(key);
+    if (ties) ties.push(marker);
+    else markersByKey.set(key, [marker]);
+  });
+  return sortKeys([...markersByKey.keys()]).flatMap((key) => markersByKey.get(key));
 }
 
 /** `sortOrder` is "updated" (newest first), "title", or "distance", which needs an `origin`. */
 export function sortMarkers(markers, sortOrder, origin) {
-  if (sortOrder === "title") return sortByKey(markers, ({ title }) => createTitleKey(title), 1);
+  if (sortOrder === "title")
+    return sortByKey(
+      markers,
+      ({ title }) => createTitleKey(title),
+      (keys) => keys.sort(),
+    );
   if (sortOrder === "distance" && origin) {
-    return sortByKey(markers, (marker) => computeDistance(origin, marker), 1);
+    return sortByKey(markers, (marker) => computeDistance(origin, marker), sortNumbers);
   }
-  return sortByKey(markers, (marker) => marker.updatedAt, -1);
+  return sortByKey(markers, (marker) => -Date.parse(marker.updatedAt), sortNumbers);
 }

@@ -62,7 +62,7 @@ export default {
     confirm_one: "Προσθήκη {{count}} σημείου",
     confirm_other: "Προσθήκη {{count}} σημείων",
     nothingToAdd: "Κανένα σημείο για προσθήκη",
-    done: "Προσθήκες: {{added}}, παραλείψεις: {{skipped}}",
+    done: "{{added}} νέα, {{skipped}} εκτός",
     refused: "Δεν εισάγεται: {{name}}",
     chooseAnother: "Επιλογή άλλου αρχείου",
     errorLine: "Το πρόβλημα είναι στη γραμμή {{line}}.",

@@ -86,12 +86,12 @@ export default {
       easting: {
         label: "E (m)",
         invalid: "Enter E in metres, such as 476000.25",
-        range: "E must be between 100 000 and 900 000",
+        range: "E must be between 100\u00a0000 and 900\u00a0000",
       },
       northing: {
         label: "N (m)",
         invalid: "Enter N in metres, such as 4202000.25",
-        range: "N must be between 3 800 000 and 4 700 000",
+        range: "N must be between 3\u00a0800\u00a0000 and 4\u00a0700\u00a0000",
       },
     },
     outsideGrid: "This position is outside the EGSA87 range. Switch back to WGS84 to keep it.",
