@@ -55,8 +55,7 @@ export function DevPanel({ initialScenarioNames }) {
           Clear saved data
         </button>
         <p>
-          The map has no tiles here. Hold the mouse button for a long press. Escape leaves a mode or
-          a dialog.
+          The map has no tiles here. Hold the mouse button for a long press. Escape leaves a mode.
         </p>
       </aside>
     </main>

@@ -1,5 +1,3 @@
-import { BackHandler } from "react-native";
-
 import { StaticAdBanner } from "../../src/components/StaticAdBanner";
 import { createFakeBackButton } from "../fakes/createFakeBackButton";
 import { createFakeLocationSource } from "../fakes/createFakeLocationSource";
@@ -41,10 +39,10 @@ function startLocationScenario({
   return locationSource;
 }
 
-/** The Escape key is Android's back button, also for Paper's dialogs, which use BackHandler. */
+/** The Escape key is Android's back button. */
 function createEscapeBackButton() {
   const backButton = createFakeBackButton();
-  BackHandler.addEventListener = (_, onPress) => ({ remove: backButton.subscribe(onPress) });
+
   window.addEventListener("keydown", ({ key }) => key === "Escape" && backButton.pressButton());
   return backButton;
 }

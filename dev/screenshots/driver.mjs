@@ -1,4 +1,4 @@
-import { pickFile } from "../browser/previewSession.mjs";
+import { pickFile } from "../browser/previewBrowser.mjs";
 
 const LONG_PRESS_DURATION_MS = 700;
 

@@ -5,7 +5,7 @@ import { fileURLToPath } from "node:url";
 
 import { buildSync } from "esbuild";
 
-import { startPreviewSession } from "../browser/previewSession.mjs";
+import { startPreviewBrowser } from "../browser/previewBrowser.mjs";
 import { createDriver } from "./driver.mjs";
 import { FILE_STATES } from "./fileStates.mjs";
 import { MAP_STATES } from "./mapStates.mjs";
@@ -30,9 +30,9 @@ function loadCreateI18n() {
   return createI18n;
 }
 
-async function captureState(session, variantName, t, [stateName, [scenario, runSteps]]) {
+async function captureState(preview, variantName, t, [stateName, [scenario, runSteps]]) {
   const { insets, ...contextOptions } = VARIANTS[variantName];
-  const { page, errors } = await session.openPage(scenario, {
+  const { page, errors } = await preview.openPage(scenario, {
     ...contextOptions,
     deviceScaleFactor: 2,
     reducedMotion: "reduce",
@@ -61,12 +61,12 @@ const states = Object.entries({ ...MAP_STATES, ...MARKER_STATES, ...FILE_STATES 
   ([stateName]) => statePattern.test(stateName),
 );
 const createI18n = loadCreateI18n();
-const session = await startPreviewSession();
+const preview = await startPreviewBrowser();
 await Promise.all(
   Object.entries(VARIANTS).map(async ([variantName, { locale }]) => {
     const { t } = createI18n(locale);
-    for (const state of states) await captureState(session, variantName, t, state);
+    for (const state of states) await captureState(preview, variantName, t, state);
   }),
 );
-await session.close();
+await preview.close();
 console.log(`Wrote ${states.length} states per variant to ${OUTPUT_DIRECTORY}`);

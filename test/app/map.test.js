@@ -186,6 +186,13 @@ describe("markers on the map", () => {
     expect(screen.getByTestId("callout")).toHaveTextContent(/30 m090° E/);
   });
 
+  test("closes the callout on a tap on the map", async () => {
+    await renderApp({ markers: [createMarker("A")] });
+    await pressPin("A");
+    await sendMapEvent("press", offsetFromAthens(20));
+    expect(screen.queryByTestId("callout")).toBeNull();
+  });
+
   test("reaches each of two coincident markers", async () => {
     await renderApp({ markers: [createMarker("A"), createMarker("B", { note: "Second" })] });
     await pressPin("A");

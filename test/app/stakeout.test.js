@@ -4,7 +4,7 @@ import { ATHENS } from "../../dev/fakes/createFakeLocationSource";
 import { createApproachFixes } from "../../dev/scriptedWalks";
 import { createMarker, offsetFromAthens } from "../support/createMarker";
 import { renderApp } from "../support/renderApp";
-import { advanceTime, pressControl } from "../support/userActions";
+import { advanceTime, pickImportFile, pressControl } from "../support/userActions";
 
 const PARCEL = { groupName: "Parcel" };
 
@@ -101,6 +101,14 @@ test("reverses marking as found", async () => {
   const app = await openStakeout();
   await pressControl("Mark as found", "Mark as not found");
   expect(app.readStoredMarkers()).toEqual([createMarker("K2")]);
+});
+
+test("closes when its target's import is undone", async () => {
+  const app = await renderApp();
+  await app.emitFix();
+  await pickImportFile(app, "a.csv", "K2,37.98,23.72");
+  await pressControl("Add 1 marker", "Stake out K2", "Undo");
+  expect(screen.getByText(/^No markers yet/)).toBeOnTheScreen();
 });
 
 test("keeps the screen awake until it closes", async () => {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import { test } from "node:test";
 
-import { pickFile, startPreviewSession } from "../../dev/browser/previewSession.mjs";
+import { pickFile, startPreviewBrowser } from "../../dev/browser/previewBrowser.mjs";
 
 const POINT_LIST = {
   name: "Parcel.csv",
@@ -11,9 +11,9 @@ const POINT_LIST = {
 };
 
 test("imports a point list, measures, exports, and keeps the markers after a reload", async (context) => {
-  const session = await startPreviewSession();
-  context.after(session.close);
-  const { page, errors } = await session.openPage("standing", { locale: "en" });
+  const preview = await startPreviewBrowser();
+  context.after(preview.close);
+  const { page, errors } = await preview.openPage("standing", { locale: "en" });
   const pressControl = (role, name) => page.getByRole(role, { name, exact: true }).click();
 
   await pressControl("button", "Continue");

@@ -36,7 +36,7 @@ function buildPreview(outputDirectory) {
 }
 
 /** Resolves to `{ openPage, close }`. PREVIEW_URL names a running preview to use instead. */
-export async function startPreviewSession() {
+export async function startPreviewBrowser() {
   const executablePath = findChromium();
   const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "orosimo-preview-"));
   if (!process.env.PREVIEW_URL) buildPreview(outputDirectory);
