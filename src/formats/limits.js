@@ -8,6 +8,12 @@ export const MAX_MARKERS_PER_FILE = 5000;
 export const MAX_STORED_MARKERS = 50_000;
 export const DEGREE_DECIMALS = 8;
 
+/** In every file reader, x is the longitude or easting, and y the latitude or northing. */
+export const CRS_AXES = {
+  WGS84: { x: "lon", y: "lat" },
+  EGSA87: { x: "easting", y: "northing" },
+};
+
 export const AXIS_RANGES = {
   lat: { min: -90, max: 90 },
   lon: { min: -180, max: 180 },

@@ -1,5 +1,5 @@
 import { AXIS_RANGES, isInAxisRange } from "./limits";
-import { parseDegrees, parseGridMetres } from "./parseNumbers";
+import { parseDegrees, parseGridMeters } from "./parseNumbers";
 
 export { parseDecimal } from "./parseNumbers";
 
@@ -17,7 +17,7 @@ const NUMBERS_ONLY_PATTERN = /^[-+−\d.,;\s]+$/;
  * "northing". Returns null unless the whole text is a value of that axis.
  */
 export function parseCoordinateValue(text, axis) {
-  return axis === "lat" || axis === "lon" ? parseDegrees(text, axis) : parseGridMetres(text);
+  return axis === "lat" || axis === "lon" ? parseDegrees(text, axis) : parseGridMeters(text);
 }
 
 /** The easting may exceed its range, so that the caller can name the problem. */
@@ -44,8 +44,8 @@ function parseDegreePosition(latText, lonText) {
  * Returns `{ position, isXFirst }`, where x is the longitude or easting, or null.
  */
 export function identifyPosition(firstText, secondText) {
-  const first = parseGridMetres(firstText);
-  const second = parseGridMetres(secondText);
+  const first = parseGridMeters(firstText);
+  const second = parseGridMeters(secondText);
   if (isGridPosition(first, second)) {
     return { position: { crs: "EGSA87", easting: first, northing: second }, isXFirst: true };
   }

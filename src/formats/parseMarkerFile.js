@@ -1,4 +1,4 @@
-import { createFormatError } from "./formatError";
+import { createCodedError } from "./codedError";
 import { decodeText } from "./import/decodeText";
 import { createMarkerCollector } from "./import/markerCollector";
 import { readGeoJson } from "./import/readGeoJson";
@@ -34,7 +34,7 @@ export async function parseMarkerFile({
   signal,
 }) {
   if (bytes.length > MAX_FILE_BYTES) {
-    throw createFormatError(
+    throw createCodedError(
       "FILE_TOO_LARGE",
       `${fileName} has ${bytes.length} bytes; the limit is ${MAX_FILE_BYTES}`,
     );

@@ -8,7 +8,7 @@ const PLAIN_PATTERN = /^-?\d+(?:\.\d+)?$/;
 const DECIMAL_PATTERN = /^[-+]?(?=\.?\d)\d*(?:\.(\d*))?(?:e([-+]?\d+))?$/i;
 const MINUS_PATTERN = /^[−–]/;
 const GROUPED_PATTERN = /^([-+]?[1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
-const METRE_SUFFIX_PATTERN = /\s*[mμ]\.?$/;
+const METER_SUFFIX_PATTERN = /\s*[mμ]\.?$/;
 
 /** Parses a number with a decimal point or comma, and no digit grouping. */
 export function parseDecimal(text) {
@@ -30,11 +30,11 @@ function parseGrouped(text) {
 }
 
 function removeMetreSuffix(text) {
-  return text.length > MAX_NUMBER_LENGTH ? text : text.replace(METRE_SUFFIX_PATTERN, "");
+  return text.length > MAX_NUMBER_LENGTH ? text : text.replace(METER_SUFFIX_PATTERN, "");
 }
 
 /** Parses an easting or northing. No valid one is below 1000, so "476.000" is 476000. */
-export function parseGridMetres(text) {
+export function parseGridMeters(text) {
   const value = parseDecimal(text);
   if (value >= 1000) return value;
   const numberText = removeMetreSuffix(text.trim());

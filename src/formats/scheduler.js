@@ -1,4 +1,4 @@
-import { createFormatError } from "./formatError";
+import { createCodedError } from "./codedError";
 
 /** A timer costs about one frame on a phone, so work yields by elapsed time, not by step. */
 const TIME_SLICE_MS = 20;
@@ -17,7 +17,7 @@ export function createScheduler({ onProgress, signal } = {}) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartMs = Date.now();
     }
-    if (signal?.aborted) throw createFormatError("CANCELLED", "signal was aborted");
+    if (signal?.aborted) throw createCodedError("CANCELLED", "signal was aborted");
   }
 
   /** Like `items.map(callback)`, in time slices. */

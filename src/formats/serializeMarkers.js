@@ -1,7 +1,7 @@
 import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 
-import { isInEgsa87Area } from "../geodesy/egsa87";
+import { hasGridPosition } from "../geodesy/egsa87";
 import { writeCsv, writeEgsa87Csv } from "./export/writeCsv";
 import { DXF_ENCODING, writeDxf } from "./export/writeDxf";
 import { writeGeoJson } from "./export/writeGeoJson";
@@ -25,9 +25,7 @@ const FORMATS = {
 };
 
 function selectWritableMarkers(markers, format) {
-  return FORMATS[format].isGrid
-    ? markers.filter((marker) => marker.sourceEasting !== undefined || isInEgsa87Area(marker))
-    : markers;
+  return FORMATS[format].isGrid ? markers.filter(hasGridPosition) : markers;
 }
 
 /** Returns how many of `markers` an EGSA87 `format` leaves out because they are outside Greece. */

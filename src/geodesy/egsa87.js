@@ -50,6 +50,11 @@ export function isInEgsa87Area({ lat, lon }) {
   return lat >= 34 && lat <= 42 && lon >= 19 && lon <= 30;
 }
 
+/** Whether a position or marker has a meaningful easting and northing. */
+export function hasGridPosition(position) {
+  return position.sourceEasting !== undefined || isInEgsa87Area(position);
+}
+
 /**
  * Returns the easting and northing of a position or marker. Values that were typed or imported
  * take precedence, because a round trip through latitude and longitude moves them by about 2 mm.

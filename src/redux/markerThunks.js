@@ -2,6 +2,7 @@
 // then keeps its previous list.
 import uuid from "react-native-uuid";
 
+import { createCodedError } from "../formats/codedError";
 import { MAX_STORED_MARKERS } from "../formats/limits";
 import { replaceMarkers, selectMarkers } from "./markersSlice";
 import { changeSettings, setGroupHidden } from "./settingsSlice";
@@ -9,8 +10,10 @@ import { changeSettings, setGroupHidden } from "./settingsSlice";
 function commitMarkers(markers) {
   return (dispatch, getState, { markerStorage }) => {
     if (markers.length > Math.max(MAX_STORED_MARKERS, selectMarkers(getState()).length)) {
-      const error = new Error(`${markers.length} markers exceed the limit ${MAX_STORED_MARKERS}`);
-      throw Object.assign(error, { code: "STORAGE_FULL" });
+      throw createCodedError(
+        "STORAGE_FULL",
+        `${markers.length} markers exceed the limit ${MAX_STORED_MARKERS}`,
+      );
     }
     markerStorage.saveMarkers(markers);
     // Immer does not traverse a frozen value, which saves one pass over every marker.

@@ -1,11 +1,11 @@
 import * as Sharing from "expo-sharing";
 import Share from "react-native-share";
 
+import { createCodedError } from "../formats/codedError";
+
 async function shareFile({ uri, mimeType, title }) {
   if (!(await Sharing.isAvailableAsync())) {
-    throw Object.assign(new Error("The device has no share sheet"), {
-      code: "SHARING_UNAVAILABLE",
-    });
+    throw createCodedError("SHARING_UNAVAILABLE", "The device has no share sheet");
   }
   await Sharing.shareAsync(uri, { mimeType, dialogTitle: title });
 }

@@ -1,3 +1,4 @@
+import { createCodedError } from "../formats/codedError";
 import { parseMarkerRecords, serializeMarkerRecords } from "./markerRecords";
 
 const MARKERS_KEY = "markers";
@@ -82,8 +83,10 @@ export function createMarkerStorage({ primary, backup }) {
     /** Throws when the write fails, with code STORAGE_READ_ONLY in a read-only state. */
     saveMarkers(markers) {
       if (isReadOnly) {
-        const error = new Error(`The value of "${MARKERS_KEY}" must not be overwritten`);
-        throw Object.assign(error, { code: "STORAGE_READ_ONLY" });
+        throw createCodedError(
+          "STORAGE_READ_ONLY",
+          `The value of "${MARKERS_KEY}" must not be overwritten`,
+        );
       }
       writeMarkers(markers);
       pendingBackupMarkers = markers;

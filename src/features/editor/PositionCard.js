@@ -18,7 +18,7 @@ import { useSetting } from "../../hooks/useSettings";
 import { formatAccuracy } from "../../i18n/formatQuantities";
 import {
   createPositionFields,
-  CRS_AXES,
+  FIELD_AXES,
   formatFieldTexts,
   isBasePositionShown,
   switchCrs,
@@ -102,7 +102,7 @@ export function PositionCard({ form, onApplyPosition, onOpenTool }) {
       </Row>
       <SegmentedControl
         label={t("crs.label")}
-        options={Object.keys(CRS_AXES).map((value) => ({ value, label: t(`crs.${value}`) }))}
+        options={Object.keys(FIELD_AXES).map((value) => ({ value, label: t(`crs.${value}`) }))}
         value={crs}
         onChange={(nextCrs) => form.setValues({ ...values, ...switchCrs(values, nextCrs) })}
       />
@@ -112,7 +112,7 @@ export function PositionCard({ form, onApplyPosition, onOpenTool }) {
           key={name}
           form={form}
           name={name}
-          label={t(`editor.axes.${CRS_AXES[crs][index]}.label`)}
+          label={t(`editor.axes.${FIELD_AXES[crs][index]}.label`)}
           isNumeric
           onChangeText={(text) => changeCoordinate(name, text)}
         />

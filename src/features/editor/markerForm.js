@@ -5,7 +5,7 @@ import { isInAxisRange, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "../../formats/
 import { parseCoordinateValue, parseDecimal } from "../../formats/parseCoordinates";
 import {
   createPositionFields,
-  CRS_AXES,
+  FIELD_AXES,
   EMPTY_TEXTS,
   isBasePositionShown,
   resolvePosition,
@@ -14,7 +14,7 @@ import {
 function createCoordinateSchema(t, axisIndex) {
   return string().test((text = "", { parent, createError }) => {
     if (isBasePositionShown(parent)) return true;
-    const axis = CRS_AXES[parent.crs][axisIndex];
+    const axis = FIELD_AXES[parent.crs][axisIndex];
     const value = parseCoordinateValue(text, axis);
     if (value === null) return createError({ message: t(`editor.axes.${axis}.invalid`) });
     return isInAxisRange(value, axis) || createError({ message: t(`editor.axes.${axis}.range`) });

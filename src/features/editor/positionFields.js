@@ -3,12 +3,12 @@
 // position is saved as it is, without conversion or validation.
 import { DEGREE_DECIMALS, isInAxisRange, roundDegrees } from "../../formats/limits";
 import { parseCoordinateValue } from "../../formats/parseCoordinates";
-import { convertEgsa87ToWgs84, isInEgsa87Area, resolveGridPosition } from "../../geodesy/egsa87";
+import { convertEgsa87ToWgs84, hasGridPosition, resolveGridPosition } from "../../geodesy/egsa87";
 
 const GRID_DECIMALS = 3;
 
 /** The axes of the `first` and `second` field. */
-export const CRS_AXES = { WGS84: ["lat", "lon"], EGSA87: ["easting", "northing"] };
+export const FIELD_AXES = { WGS84: ["lat", "lon"], EGSA87: ["easting", "northing"] };
 export const EMPTY_TEXTS = { first: "", second: "" };
 
 /** Lists every position field of a marker, so that saving one also clears its predecessor's. */
@@ -28,7 +28,7 @@ export function createPosition({ lat, lon, sourceCrs = "WGS84", ...details }) {
 /** Formats `coordinates`, which has the two axes of `crs`, without trailing zeros. */
 export function formatFieldTexts(coordinates, crs) {
   const decimalCount = crs === "EGSA87" ? GRID_DECIMALS : DEGREE_DECIMALS;
-  const [first, second] = CRS_AXES[crs].map((axis) =>
+  const [first, second] = FIELD_AXES[crs].map((axis) =>
     coordinates[axis].toFixed(decimalCount).replace(/\.?0+$/, ""),
   );
   return { first, second };
@@ -39,8 +39,7 @@ function formatPositionTexts(position, crs) {
   if (crs === "WGS84") return formatFieldTexts(position, crs);
   const grid = resolveGridPosition(position);
   const isInRange =
-    (position.sourceEasting !== undefined || isInEgsa87Area(position)) &&
-    CRS_AXES.EGSA87.every((axis) => isInAxisRange(grid[axis], axis));
+    hasGridPosition(position) && FIELD_AXES.EGSA87.every((axis) => isInAxisRange(grid[axis], axis));
   return isInRange ? formatFieldTexts(grid, crs) : EMPTY_TEXTS;
 }
 
@@ -60,7 +59,7 @@ export function isBasePositionShown({ crs, first, second, basePosition }) {
 /** Returns the position to save, or null while a field is invalid. */
 export function resolvePosition(fields) {
   if (isBasePositionShown(fields)) return fields.basePosition;
-  const axes = CRS_AXES[fields.crs];
+  const axes = FIELD_AXES[fields.crs];
   const values = [fields.first, fields.second].map((text, index) =>
     parseCoordinateValue(text, axes[index]),
   );

@@ -12,7 +12,7 @@ import { getToneColors } from "../../theme/themes";
 import { RADIUS } from "../../theme/tokens";
 import { getRoleLabel, ReadingOptions } from "./ReadingOptions";
 
-/** Returns, for example, "Text file read as EGSA87 · title, E, N, elevation". */
+/** Returns, for example, "Text read as EGSA87 · Title, E, N, Elevation". */
 function describeReading(t, { format, crs, table }, { swapAxes }) {
   const roleLabels = (table?.columns ?? [])
     .filter(({ role }) => role !== "ignored")

@@ -10,7 +10,7 @@ import { OptionCard } from "../../components/OptionCard";
 import { Fill, Row } from "../../components/Row";
 import { SectionLabel } from "../../components/SectionLabel";
 import { SegmentedControl } from "../../components/SegmentedControl";
-import { SETTING_CHOICES } from "../../storage/settingsStorage";
+import { CRS_AXES } from "../../formats/limits";
 import { MIN_TARGET_SIZE, RADIUS } from "../../theme/tokens";
 
 const ROLE_ICONS = {
@@ -22,10 +22,9 @@ const ROLE_ICONS = {
   position: "map-marker-outline",
   ignored: "cancel",
 };
-const AXIS_NAMES = { WGS84: { x: "lon", y: "lat" }, EGSA87: { x: "easting", y: "northing" } };
 
 export function getRoleLabel(t, role, crs) {
-  return t(`import.roles.${AXIS_NAMES[crs][role] ?? role}`);
+  return t(`import.roles.${CRS_AXES[crs][role] ?? role}`);
 }
 
 /** Gives column `columnIndex` its `role`. A column that held that role takes the one it replaces. */
@@ -82,7 +81,7 @@ export function ReadingOptions({ result: { format, crs, table }, overrides, onCh
       {(format === "text" || format === "geojson") && (
         <SegmentedControl
           label={t("crs.label")}
-          options={SETTING_CHOICES.displayCrs.map((value) => ({ value, label: t(`crs.${value}`) }))}
+          options={Object.keys(CRS_AXES).map((value) => ({ value, label: t(`crs.${value}`) }))}
           value={overrides.crs ?? crs}
           onChange={(value) => onChange({ ...overrides, crs: value })}
         />

@@ -1,3 +1,5 @@
+import { groupByKey } from "../../formats/groupByKey";
+
 /** About 0.1 m, which absorbs the rounding of an exported and reimported point. */
 const TOLERANCE_DEG = 1e-6;
 
@@ -7,17 +9,12 @@ function computeLatBucket(lat) {
 
 /** Returns how many of `importedMarkers` lie at the position of one of `storedMarkers`. */
 export function countStoredMarkers(importedMarkers, storedMarkers) {
-  const lonsByLatBucket = new Map();
-  for (const { lat, lon } of storedMarkers) {
-    const bucket = computeLatBucket(lat);
-    if (!lonsByLatBucket.has(bucket)) lonsByLatBucket.set(bucket, []);
-    lonsByLatBucket.get(bucket).push(lon);
-  }
+  const markersByLatBucket = groupByKey(storedMarkers, ({ lat }) => computeLatBucket(lat));
   const isStored = ({ lat, lon }) =>
     [-1, 0, 1].some((offset) =>
-      lonsByLatBucket
+      markersByLatBucket
         .get(computeLatBucket(lat) + offset)
-        ?.some((storedLon) => Math.abs(storedLon - lon) <= TOLERANCE_DEG),
+        ?.some((stored) => Math.abs(stored.lon - lon) <= TOLERANCE_DEG),
     );
   return importedMarkers.filter(isStored).length;
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CalibrationNotice } from "../../components/CalibrationNotice";
 import { Notice } from "../../components/Notice";
 import { useLocation, useLocationStore } from "../../context/LocationContext";
 import { selectIsLocationOff } from "../../context/locationSelectors";
@@ -37,7 +38,6 @@ export function MapBanners() {
   const { t } = useTranslation();
   const { map } = useServices();
   const isOnline = useIsOnline();
-  const needsCalibration = useLocation((state) => state.needsCalibration);
   return (
     <>
       <StorageNotice isFloating />
@@ -48,9 +48,7 @@ export function MapBanners() {
       {map.isAvailable && !isOnline && (
         <Notice isFloating icon="wifi-off" message={t("map.offline")} />
       )}
-      {needsCalibration && (
-        <Notice isFloating icon="compass-off-outline" message={t("sensors.calibrationHint")} />
-      )}
+      <CalibrationNotice isFloating />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import Supercluster from "supercluster";
 
+import { groupByKey } from "../../formats/groupByKey";
 import { convertToRadians, normalizeSignedAngle } from "../../geodesy/angles";
 
 /** Pins, titles and clusters. With the other overlays, the map holds at most 200 views. */
@@ -47,14 +48,10 @@ function filterByWindow(markers, { south, north, west, east }) {
 function groupByCell(markers, zoom) {
   const cellSizeDeg = CELL_SIZE_DP * computeLonPerDp(zoom);
   const columnCount = Math.ceil(360 / cellSizeDeg) + 1;
-  const cells = new Map();
-  markers.forEach((marker) => {
-    const row = Math.floor(marker.lat / cellSizeDeg);
-    const key = row * columnCount + Math.floor(marker.lon / cellSizeDeg);
-    const cell = cells.get(key);
-    if (cell) cell.push(marker);
-    else cells.set(key, [marker]);
-  });
+  const cells = groupByKey(
+    markers,
+    ({ lat, lon }) => Math.floor(lat / cellSizeDeg) * columnCount + Math.floor(lon / cellSizeDeg),
+  );
   return [...cells.values()];
 }
 

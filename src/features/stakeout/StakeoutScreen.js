@@ -6,12 +6,12 @@ import { useSelector, useStore } from "react-redux";
 import { AppButton } from "../../components/AppButton";
 import { AppIconButton } from "../../components/AppIconButton";
 import { AppText } from "../../components/AppText";
+import { CalibrationNotice } from "../../components/CalibrationNotice";
 import { Card } from "../../components/Card";
 import { Notice } from "../../components/Notice";
 import { Row } from "../../components/Row";
 import { ClosableHeader, FooterBar, Screen, ScrollContent } from "../../components/Screen";
 import { CompassBadge, FixBadge } from "../../components/SensorBadges";
-import { useLocation } from "../../context/LocationContext";
 import { useKeepAwake } from "../../hooks/useKeepAwake";
 import { useMarkerActions } from "../../hooks/useMarkerActions";
 import { findMarker, selectMarkers } from "../../redux/markersSlice";
@@ -37,7 +37,6 @@ export function StakeoutScreen({ navigation, route }) {
   const markers = useSelector(selectMarkers);
   const markerIds = useStakeoutSequence(route.params.markerId);
   const [index, setIndex] = useState(() => markerIds.indexOf(route.params.markerId));
-  const needsCalibration = useLocation((state) => state.needsCalibration);
   const target = useMemo(() => findMarker(markers, markerIds[index]), [markers, markerIds, index]);
   useKeepAwake();
 
@@ -79,9 +78,7 @@ export function StakeoutScreen({ navigation, route }) {
             actions={[{ label: t("stakeout.markNotFound"), onPress: () => setFoundAt(undefined) }]}
           />
         )}
-        {needsCalibration && (
-          <Notice icon="compass-off-outline" message={t("sensors.calibrationHint")} />
-        )}
+        <CalibrationNotice />
         <GuidanceView key={id} target={target} />
         <Row isWrapping gap={4}>
           <FixBadge />

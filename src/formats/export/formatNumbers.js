@@ -1,6 +1,6 @@
 import { DEGREE_DECIMALS } from "../limits";
 
-const METRE_DECIMALS = 3;
+const METER_DECIMALS = 3;
 
 /** Fixed notation, since GPX forbids an exponent such as 1e-7. */
 export function formatDegrees(valueDeg) {
@@ -8,6 +8,6 @@ export function formatDegrees(valueDeg) {
 }
 
 /** To the millimetre. Returns "" for undefined. */
-export function formatMetres(valueM) {
-  return valueM?.toFixed(METRE_DECIMALS) ?? "";
+export function formatMeters(valueM) {
+  return valueM?.toFixed(METER_DECIMALS) ?? "";
 }

@@ -2,7 +2,7 @@ import Papa from "papaparse";
 
 import { resolveGridPosition } from "../../geodesy/egsa87";
 import { addFormulaGuard } from "../formulaGuard";
-import { formatDegrees, formatMetres } from "./formatNumbers";
+import { formatDegrees, formatMeters } from "./formatNumbers";
 
 const BYTE_ORDER_MARK = "\ufeff";
 const LINE_END = "\r\n";
@@ -27,8 +27,8 @@ export async function writeCsv(markers, scheduler) {
   return formatTable(["title", "lat", "lon", "note", "created"], rows, ",");
 }
 
-function formatGreekMetres(valueM) {
-  return formatMetres(valueM).replace(".", ",");
+function formatGreekMeters(valueM) {
+  return formatMeters(valueM).replace(".", ",");
 }
 
 /** Greek Excel opens this with a double-click: byte order mark, semicolons and decimal commas. */
@@ -37,9 +37,9 @@ export async function writeEgsa87Csv(markers, scheduler) {
     const { easting, northing } = resolveGridPosition(marker);
     return [
       formatText(marker.title),
-      formatGreekMetres(easting),
-      formatGreekMetres(northing),
-      formatGreekMetres(marker.elevationM),
+      formatGreekMeters(easting),
+      formatGreekMeters(northing),
+      formatGreekMeters(marker.elevationM),
       formatText(marker.note),
     ];
   });

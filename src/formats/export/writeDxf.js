@@ -1,7 +1,7 @@
 import { Colors, DxfWriter, point3d, Units } from "@tarikjabiri/dxf";
 
 import { resolveGridPosition } from "../../geodesy/egsa87";
-import { formatMetres } from "./formatNumbers";
+import { formatMeters } from "./formatNumbers";
 
 /** AutoCAD and GDAL both read Greek from an AutoCAD 2004 drawing in this code page. */
 export const DXF_ENCODING = "windows-1253";
@@ -30,8 +30,8 @@ function formatLabel(title) {
     .replaceAll("^", "^ ");
 }
 
-function roundMetres(valueM) {
-  return Number(formatMetres(valueM));
+function roundMeters(valueM) {
+  return Number(formatMeters(valueM));
 }
 
 function createDrawing() {
@@ -52,7 +52,7 @@ export async function writeDxf(markers, scheduler) {
   const drawing = createDrawing();
   await scheduler.mapItems(markers, (marker) => {
     const { easting, northing } = resolveGridPosition(marker);
-    const [x, y, z] = [easting, northing, marker.elevationM ?? 0].map(roundMetres);
+    const [x, y, z] = [easting, northing, marker.elevationM ?? 0].map(roundMeters);
     drawing.addPoint(x, y, z, { layerName: POINT_LAYER });
     // The label's insertion point is the point itself, so that snapping to either is exact.
     drawing.addText(point3d(x, y, z), LABEL_HEIGHT_M, formatLabel(marker.title), {

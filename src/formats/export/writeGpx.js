@@ -1,10 +1,10 @@
-import { formatDegrees, formatMetres } from "./formatNumbers";
+import { formatDegrees, formatMeters } from "./formatNumbers";
 import { formatDescriptionElement, formatElement, XML_DECLARATION } from "./xmlText";
 
 function formatWaypoint({ title, note, lat, lon, elevationM, createdAt, groupName }) {
   // The GPX schema fixes the order of these elements.
   const children =
-    formatElement("ele", formatMetres(elevationM)) +
+    formatElement("ele", formatMeters(elevationM)) +
     formatElement("time", createdAt) +
     formatElement("name", title) +
     formatDescriptionElement("desc", note) +

@@ -1,8 +1,8 @@
-import { formatDegrees, formatMetres } from "./formatNumbers";
+import { formatDegrees, formatMeters } from "./formatNumbers";
 import { formatDescriptionElement, formatElement, XML_DECLARATION } from "./xmlText";
 
 function formatPoint({ lat, lon, elevationM }) {
-  const altitude = elevationM === undefined ? "" : `,${formatMetres(elevationM)}`;
+  const altitude = elevationM === undefined ? "" : `,${formatMeters(elevationM)}`;
   // The default mode keeps a pin on the terrain, but there an altitude of 0 means "none".
   const mode = elevationM === 0 ? "<altitudeMode>absolute</altitudeMode>" : "";
   const coordinates = `${formatDegrees(lon)},${formatDegrees(lat)}${altitude}`;

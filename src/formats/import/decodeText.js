@@ -1,7 +1,7 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { getEncoding } from "encoding-sniffer/sniffer";
 
-import { createFormatError } from "../formatError";
+import { createCodedError } from "../codedError";
 
 /** Enough for an XML declaration. A longer scan would obey a `<meta charset>` inside a note. */
 const SNIFF_OPTIONS = { defaultEncoding: "UTF-8", maxBytes: 80 };
@@ -19,7 +19,7 @@ function decodeBytes(bytes, label) {
   try {
     return new TextDecoder(label, { fatal: true }).decode(bytes);
   } catch {
-    throw createFormatError("ENCODING_REQUIRED", `bytes are not valid ${label}; pass encoding`);
+    throw createCodedError("ENCODING_REQUIRED", `bytes are not valid ${label}; pass encoding`);
   }
 }
 
@@ -37,7 +37,7 @@ async function normalizeLineEnds(text, scheduler) {
 export async function decodeText(bytes, { encoding, scheduler }) {
   const label = encoding ?? getEncoding(bytes, SNIFF_OPTIONS);
   if (!/^utf-16/i.test(label) && isBinaryFile(bytes)) {
-    throw createFormatError("UNSUPPORTED_FORMAT", "bytes hold a binary file that is not a KMZ");
+    throw createCodedError("UNSUPPORTED_FORMAT", "bytes hold a binary file that is not a KMZ");
   }
   const text = decodeBytes(bytes, label);
   await scheduler.yieldIfDue();

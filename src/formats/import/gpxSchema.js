@@ -6,7 +6,7 @@ const TEXT_NAMES = new Set(["name", "desc", "cmt", "ele"]);
 
 function readRecord({ name, line, attributes, childTexts }, collector) {
   if (name !== "wpt") {
-    collector.skip(line, "NOT_A_POINT", name);
+    collector.addSkipped(line, "NOT_A_POINT", name);
     return;
   }
   collector.addPoint({

@@ -25,7 +25,7 @@ function readPlacemark({ line, childTexts, elements }, collector) {
   const points = elements.filter((element) => element.name === "point");
   if (points.length === 0) {
     const geometry = elements.find((element) => OTHER_GEOMETRY_PATTERN.test(element.name));
-    collector.skip(line, geometry ? "NOT_A_POINT" : "NO_GEOMETRY", geometry?.tagName);
+    collector.addSkipped(line, geometry ? "NOT_A_POINT" : "NO_GEOMETRY", geometry?.tagName);
     return;
   }
 
@@ -46,7 +46,7 @@ function readPlacemark({ line, childTexts, elements }, collector) {
         elevationM,
       });
     } else {
-      collector.skip(line, coordinates ? "INVALID_POSITION" : "NO_GEOMETRY", coordinates);
+      collector.addSkipped(line, coordinates ? "INVALID_POSITION" : "NO_GEOMETRY", coordinates);
     }
   }
 }

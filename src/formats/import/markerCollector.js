@@ -1,6 +1,7 @@
 import { convertEgsa87ToWgs84 } from "../../geodesy/egsa87";
-import { createFormatError } from "../formatError";
+import { createCodedError } from "../codedError";
 import {
+  CRS_AXES,
   isInAxisRange,
   MAX_MARKERS_PER_FILE,
   MAX_NOTE_LENGTH,
@@ -14,12 +15,6 @@ import { SKIP_REASON_TEMPLATES } from "../skipReasons";
 const MAX_SKIPPED_COUNT = 50_000;
 const MAX_VALUE_LENGTH = 40;
 
-/** In every reader, x is the longitude or easting, and y the latitude or northing. */
-const CRS_AXES = {
-  WGS84: { x: "lon", y: "lat" },
-  EGSA87: { x: "easting", y: "northing" },
-};
-
 function shortenText(text, maxLength) {
   if (text.length <= maxLength) return text;
   return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, "")}…`;
@@ -32,9 +27,9 @@ export function createMarkerCollector({ formatDefaultTitle, swapAxes }) {
   let shortenedCount = 0;
 
   /** `code` is a key of SKIP_REASON_TEMPLATES. */
-  function skip(line, code, offendingValue = "") {
+  function addSkipped(line, code, offendingValue = "") {
     if (skipped.length === MAX_SKIPPED_COUNT) {
-      throw createFormatError("TOO_MANY_MARKERS", `more than ${MAX_SKIPPED_COUNT} rows skipped`);
+      throw createCodedError("TOO_MANY_MARKERS", `more than ${MAX_SKIPPED_COUNT} rows skipped`);
     }
     const value = shortenText(String(offendingValue).trim(), MAX_VALUE_LENGTH).replace(/\s/g, " ");
     const reason = SKIP_REASON_TEMPLATES[code].replace("{{value}}", () => value);
@@ -45,8 +40,8 @@ export function createMarkerCollector({ formatDefaultTitle, swapAxes }) {
   function readCoordinate(line, source, axis) {
     const value = typeof source === "number" ? source : parseCoordinateValue(source, axis);
     if (value !== null && isInAxisRange(value, axis)) return value;
-    if (value !== null) skip(line, `${axis.toUpperCase()}_OUT_OF_RANGE`, source);
-    else skip(line, `${axis.toUpperCase()}_${source.trim() ? "INVALID" : "MISSING"}`, source);
+    if (value !== null) addSkipped(line, `${axis.toUpperCase()}_OUT_OF_RANGE`, source);
+    else addSkipped(line, `${axis.toUpperCase()}_${source.trim() ? "INVALID" : "MISSING"}`, source);
     return null;
   }
 
@@ -85,10 +80,10 @@ export function createMarkerCollector({ formatDefaultTitle, swapAxes }) {
     const x = readCoordinate(point.line, swapAxes ? point.y : point.x, axes.x);
     if (x === null) return;
     if (markers.length === MAX_MARKERS_PER_FILE) {
-      throw createFormatError("TOO_MANY_MARKERS", `more than ${MAX_MARKERS_PER_FILE} markers`);
+      throw createCodedError("TOO_MANY_MARKERS", `more than ${MAX_MARKERS_PER_FILE} markers`);
     }
     markers.push(createMarker(point, x, y));
   }
 
-  return { addPoint, skip, getResult: () => ({ markers, skipped, shortenedCount }) };
+  return { addPoint, addSkipped, getResult: () => ({ markers, skipped, shortenedCount }) };
 }

@@ -1,5 +1,5 @@
 import { convertDescriptionToNote } from "../description";
-import { createFormatError } from "../formatError";
+import { createCodedError } from "../codedError";
 import { parseDecimal } from "../parseNumbers";
 import { findAttributeFields } from "./fieldNames";
 import { createLineCounter } from "./lineCounter";
@@ -13,7 +13,7 @@ function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createFormatError("MALFORMED_FILE", `JSON error: ${error.message}`);
+    throw createCodedError("MALFORMED_FILE", `JSON error: ${error.message}`);
   }
 }
 
@@ -26,7 +26,7 @@ function listFeatures(root) {
   if (root.type === "Feature") return [root];
   if (GEOMETRY_TYPE_PATTERN.test(convertToText(root.type))) return [{ geometry: root }];
   if (Array.isArray(root) && root[0]?.type === "Feature") return root;
-  throw createFormatError("UNSUPPORTED_FORMAT", "JSON root is not a GeoJSON object");
+  throw createCodedError("UNSUPPORTED_FORMAT", "JSON root is not a GeoJSON object");
 }
 
 /** Returns `{ crs }`, with `unsupportedCrsName` when the `crs` member names another system. */
@@ -91,7 +91,11 @@ export async function readGeoJson(text, { collector, overrides, scheduler }) {
     const positions = listPositions(feature?.geometry);
     if (positions.length === 0) {
       const type = convertToText(feature?.geometry?.type);
-      collector.skip(line, type && type !== "MultiPoint" ? "NOT_A_POINT" : "NO_GEOMETRY", type);
+      collector.addSkipped(
+        line,
+        type && type !== "MultiPoint" ? "NOT_A_POINT" : "NO_GEOMETRY",
+        type,
+      );
       return;
     }
     const { title, note, elevationText } = readProperties(feature.properties ?? {});
@@ -99,8 +103,9 @@ export async function readGeoJson(text, { collector, overrides, scheduler }) {
       const values = Array.isArray(position) ? position.map(convertToText) : [];
       const [x = "", y = "", z] = values;
       const elevationM = parseDecimal(z || elevationText);
-      if (values.length === 0) collector.skip(line, "NO_GEOMETRY");
-      else if (unsupportedCrsName) collector.skip(line, "UNSUPPORTED_CRS", unsupportedCrsName);
+      if (values.length === 0) collector.addSkipped(line, "NO_GEOMETRY");
+      else if (unsupportedCrsName)
+        collector.addSkipped(line, "UNSUPPORTED_CRS", unsupportedCrsName);
       else collector.addPoint({ line, title, note, crs, x, y, elevationM });
     }
   }

@@ -1,6 +1,6 @@
 import { unzipSync } from "fflate";
 
-import { createFormatError } from "../formatError";
+import { createCodedError } from "../codedError";
 import { MAX_FILE_BYTES } from "../limits";
 import { decodeText } from "./decodeText";
 import { readXml } from "./readXml";
@@ -25,10 +25,10 @@ function extractKmlEntries(bytes) {
   try {
     entries = unzipSync(bytes, { filter: selectEntry });
   } catch (error) {
-    throw createFormatError("MALFORMED_FILE", `ZIP error: ${error.message}`);
+    throw createCodedError("MALFORMED_FILE", `ZIP error: ${error.message}`);
   }
   if (inflatedByteCount > MAX_FILE_BYTES) {
-    throw createFormatError(
+    throw createCodedError(
       "FILE_TOO_LARGE",
       `KML entries inflate to ${inflatedByteCount} bytes; the limit is ${MAX_FILE_BYTES}`,
     );
@@ -39,7 +39,7 @@ function extractKmlEntries(bytes) {
 export async function readKmz(bytes, context) {
   const entries = extractKmlEntries(bytes);
   if (entries.length === 0) {
-    throw createFormatError("UNSUPPORTED_FORMAT", "ZIP archive has no .kml entry");
+    throw createCodedError("UNSUPPORTED_FORMAT", "ZIP archive has no .kml entry");
   }
   for (const entryBytes of entries) {
     await context.scheduler.yieldIfDue();

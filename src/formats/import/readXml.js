@@ -1,4 +1,4 @@
-import { createFormatError } from "../formatError";
+import { createCodedError } from "../codedError";
 import { createGpxSchema } from "./gpxSchema";
 import { createKmlSchema } from "./kmlSchema";
 import { readXmlRecords } from "./xmlRecordReader";
@@ -11,7 +11,7 @@ export async function readXml(text, { collector, scheduler }) {
   let format;
   function selectSchema(rootName) {
     if (rootName !== "gpx" && !KML_ROOT_NAMES.has(rootName)) {
-      throw createFormatError("UNSUPPORTED_FORMAT", `XML root <${rootName}> is not KML or GPX`);
+      throw createCodedError("UNSUPPORTED_FORMAT", `XML root <${rootName}> is not KML or GPX`);
     }
     format = rootName === "gpx" ? "gpx" : "kml";
     return format === "gpx" ? createGpxSchema(collector) : createKmlSchema(collector);

@@ -1,7 +1,7 @@
 import { decodeXML, escapeText } from "entities";
 import { Parser } from "saxen";
 
-import { createFormatError } from "../formatError";
+import { createCodedError } from "../codedError";
 import { createLineCounter } from "./lineCounter";
 
 const CHUNK_LENGTH = 16 * 1024;
@@ -107,7 +107,7 @@ export async function readXmlRecords(text, selectSchema, scheduler) {
 
   parser.on("error", (error, getContext) => {
     const line = findErrorLine(text, chunkStart, getContext);
-    throw createFormatError("MALFORMED_FILE", `XML error at line ${line}: ${error.message}`, line);
+    throw createCodedError("MALFORMED_FILE", `XML error at line ${line}: ${error.message}`, line);
   });
 
   while (chunkStart < text.length) {
@@ -121,5 +121,5 @@ export async function readXmlRecords(text, selectSchema, scheduler) {
     await scheduler.yieldIfDue(chunkStart / text.length);
   }
   parser.end();
-  if (!schema) throw createFormatError("MALFORMED_FILE", "XML has no root element");
+  if (!schema) throw createCodedError("MALFORMED_FILE", "XML has no root element");
 }

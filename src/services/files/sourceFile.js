@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 
+import { createCodedError } from "../../formats/codedError";
 import { MAX_FILE_BYTES } from "../../formats/limits";
 
 function deleteCopy(file) {
@@ -18,7 +19,7 @@ export function createSourceFile({ uri, fileName, isCopy }) {
       const sizeBytes = file.size;
       if (sizeBytes > MAX_FILE_BYTES) {
         const message = `File size ${sizeBytes} exceeds ${MAX_FILE_BYTES} bytes`;
-        throw Object.assign(new Error(message), { code: "FILE_TOO_LARGE" });
+        throw createCodedError("FILE_TOO_LARGE", message);
       }
       return await file.bytes();
     } finally {

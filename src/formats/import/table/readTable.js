@@ -26,7 +26,7 @@ export async function readTable(text, context) {
       const { [xIndex]: x, [yIndex]: y } = lineText.split(separator);
       const isOwnPosition = x === cells[xIndex] && y === cells[yIndex];
       if (!isOwnPosition && weighCells(y, x)?.isPrecise) {
-        collector.skip(line + lineIndex, "ROW_INSIDE_QUOTES", lineText);
+        collector.addSkipped(line + lineIndex, "ROW_INSIDE_QUOTES", lineText);
       }
     });
   }
@@ -53,16 +53,16 @@ export async function readTable(text, context) {
     const { line, cells } = row;
     if (line <= headerLine) {
       if (line < headerLine && findPrecisePosition(cells) !== -1) {
-        collector.skip(line, "ROW_ABOVE_HEADER", cells.join(separator));
+        collector.addSkipped(line, "ROW_ABOVE_HEADER", cells.join(separator));
       }
     } else if (row.hasUnclosedQuote) {
-      collector.skip(line, "UNCLOSED_QUOTE", cells.join(separator));
+      collector.addSkipped(line, "UNCLOSED_QUOTE", cells.join(separator));
     } else if (unsupportedCrsName) {
-      collector.skip(line, "UNSUPPORTED_CRS", unsupportedCrsName);
+      collector.addSkipped(line, "UNSUPPORTED_CRS", unsupportedCrsName);
     } else if (isLaterHeader(cells)) {
       conflictingHeaderText = hasSameAxes(cells) ? null : cells.join(separator);
     } else if (conflictingHeaderText) {
-      collector.skip(line, "COLUMNS_CHANGED", conflictingHeaderText);
+      collector.addSkipped(line, "COLUMNS_CHANGED", conflictingHeaderText);
     } else {
       readCells(line, alignmentIndex === undefined ? cells : alignWords(cells, alignmentIndex));
       if (row.lineCount > 1) reportQuotedRows(row);

@@ -97,10 +97,10 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
     const x = cells[xIndex] ?? "";
     const y = cells[yIndex] ?? "";
     if (x.trim() === "" && y.trim() === "") {
-      collector.skip(line, "NO_COORDINATES");
+      collector.addSkipped(line, "NO_COORDINATES");
     } else if (hasAmbiguousNumbers(cells)) {
       const numberCells = cells.slice(firstAxisIndex);
-      collector.skip(line, "AMBIGUOUS_NUMBERS", numberCells.join(separator));
+      collector.addSkipped(line, "AMBIGUOUS_NUMBERS", numberCells.join(separator));
     } else if (!hasAdjacentAxes && /^[EW][NS]$/.test(cells[xIndex + 1] + cells[yIndex + 1])) {
       // GPS loggers write each hemisphere in the column after its value.
       addPoint(line, cells, x + cells[xIndex + 1], y + cells[yIndex + 1]);
@@ -112,14 +112,14 @@ export function createRowReader({ separator, header, columns, crs }, collector) 
   function readPositionCell(line, cells) {
     const cell = cells[positionIndex] ?? "";
     const { points = [], skipCode, value } = parsePositionCell(cell, columns[positionIndex].name);
-    if (skipCode) collector.skip(line, skipCode, value);
+    if (skipCode) collector.addSkipped(line, skipCode, value);
     for (const { x, y, elevationM } of points) addPoint(line, cells, x, y, elevationM);
   }
 
   function skipUnknownCells(line, cells) {
     const rowText = cells.join(separator);
     const hasSplitDecimals = separator === "," && SPLIT_DECIMALS_PATTERN.test(rowText);
-    collector.skip(line, hasSplitDecimals ? "AMBIGUOUS_NUMBERS" : "UNKNOWN_COLUMNS", rowText);
+    collector.addSkipped(line, hasSplitDecimals ? "AMBIGUOUS_NUMBERS" : "UNKNOWN_COLUMNS", rowText);
   }
 
   if (hasAxisColumns) return readAxisCells;
