@@ -106,9 +106,7 @@ export function createLocationStore(locationSource) {
 
     /** Opens the prompt or the system screen that can improve the current access. */
     resolveAccess() {
-      return state.access === "undetermined"
-        ? requestAccess()
-        : locationSource.openSettings(state.access).then(refreshAccess, refreshAccess);
+      return locationSource.openSettings(state.access).then(refreshAccess, refreshAccess);
     },
   };
 }

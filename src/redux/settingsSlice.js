@@ -24,7 +24,9 @@ export function changeSettings(changes) {
 
 export function setGroupHidden(groupName, isHidden) {
   return (dispatch, getState) => {
-    const otherNames = getState().settings.hiddenGroupNames.filter((name) => name !== groupName);
+    const { hiddenGroupNames } = getState().settings;
+    if (hiddenGroupNames.includes(groupName) === isHidden) return;
+    const otherNames = hiddenGroupNames.filter((name) => name !== groupName);
     dispatch(
       changeSettings({ hiddenGroupNames: isHidden ? [...otherNames, groupName] : otherNames }),
     );

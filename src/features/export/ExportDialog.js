@@ -1,5 +1,5 @@
 import { format as formatDate } from "date-fns/format";
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppDialog } from "../../components/AppDialog";
@@ -29,18 +29,12 @@ export function ExportDialog({ markers, scopeName, onClose }) {
   );
   const outsideCount = Math.max(...omittedCounts);
 
-  const exportMarkers = useEffectEvent(async (format) => {
+  async function exportMarkers(format) {
+    setActiveFormat(format);
     const baseName = `markers-${formatDate(new Date(), "yyyyMMdd-HHmm")}`;
     await shareFile(baseName, () => serializeMarkers({ markers, format }));
     onClose();
-  });
-
-  // The timer lets the progress indicator draw before a long serialization blocks the thread.
-  useEffect(() => {
-    if (activeFormat === null) return undefined;
-    const timer = setTimeout(() => exportMarkers(activeFormat));
-    return () => clearTimeout(timer);
-  }, [activeFormat]);
+  }
 
   return (
     <AppDialog
@@ -61,7 +55,7 @@ export function ExportDialog({ markers, scopeName, onClose }) {
           caption={t(`export.formats.${format}.caption`)}
           isBusy={format === activeFormat}
           isDisabled={activeFormat !== null || omittedCounts[index] === markers.length}
-          onPress={() => setActiveFormat(format)}
+          onPress={() => exportMarkers(format)}
         />
       ))}
     </AppDialog>

@@ -87,7 +87,7 @@ export function useMapPresses(metersPerDp) {
   );
 
   function handleLongPress(position) {
-    navigation.navigate("Editor", { position: roundPosition(position) });
+    navigation.navigate("Editor", { position });
   }
 
   return { releaseLock, handleMapPress, handleMarkerPress, handleClusterPress, handleLongPress };
